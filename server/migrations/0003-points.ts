@@ -1,0 +1,33 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table points (
+      id uuid primary key default gen_random_uuid(),
+      category text not null
+        check (category in ('bikeShare', 'guardedParking', 'rack', 'repair', 'store', 'fuelAir')),
+      name text not null,
+      lat double precision not null,
+      lng double precision not null,
+      location geometry(Point, 4326) generated always as (ST_Point(lng, lat, 4326)) stored,
+      geohash text generated always as (ST_GeoHash(ST_Point(lng, lat, 4326), 9)) stored,
+      address text not null,
+      hours text not null,
+      notes text not null,
+      verified boolean not null default false,
+      status text not null default 'active' check (status in ('active', 'retired')),
+      source text not null check (source in ('team', 'contribution', 'business', 'import')),
+      created_by uuid,
+      is_moderated boolean not null default false,
+      updated_at timestamptz not null default now()
+    );
+    create index points_active_location on points using gist (location) where status = 'active';
+
+    create table station_statuses (
+      point_id uuid primary key references points,
+      bikes_available integer not null,
+      docks_available integer,
+      reported_at timestamptz not null
+    );
+  `.execute(database);
+}

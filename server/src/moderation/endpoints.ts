@@ -1,0 +1,6 @@
+import type { Server, ServerDependencies } from '../http/types';
+
+export function registerModerationEndpoints(
+  _server: Server,
+  _dependencies: ServerDependencies,
+): void {}
