@@ -1,0 +1,31 @@
+import { t } from '@/lib/i18n';
+
+export type DistanceUnits = 'km' | 'mi';
+
+export interface RoundedDistance {
+  value: number;
+  unit: 'm' | 'km' | 'ft' | 'mi';
+}
+
+const METERS_PER_MILE = 1609.34;
+const FEET_PER_MILE = 5280;
+
+const unitSystems = {
+  km: { shortUnit: 'm', shortUnitM: 1, longUnitM: 1000 },
+  mi: { shortUnit: 'ft', shortUnitM: METERS_PER_MILE / FEET_PER_MILE, longUnitM: METERS_PER_MILE },
+} as const;
+
+/** Rounds to 10 m or 10 ft below 1000 of them, and to a tenth of a kilometre or mile above. */
+export function roundDistance(distanceM: number, units: DistanceUnits): RoundedDistance {
+  const { shortUnit, shortUnitM, longUnitM } = unitSystems[units];
+  const shortValue = Math.round(distanceM / shortUnitM / 10) * 10;
+  if (shortValue < 1000) return { value: shortValue, unit: shortUnit };
+  return { value: Math.round((distanceM / longUnitM) * 10) / 10, unit: units };
+}
+
+export function formatDistanceLabel(distanceM: number, units: DistanceUnits): string {
+  const { value, unit } = roundDistance(distanceM, units);
+  return t(`common.distance.${unit}`, {
+    value: value.toFixed(unit === units && value < 100 ? 1 : 0),
+  });
+}
