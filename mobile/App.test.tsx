@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { renderApp, renderWithProviders } from '@/test/renderApp';
+
+it('opens on the Map tab', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+it('selects the tab that is pressed', async () => {
+  await renderApp();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
+});
+
+it('renders again after a render error when the rider retries', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const FailingContent = jest.fn(() => {
+    throw new Error('render failed');
+  });
+  await renderWithProviders(<FailingContent />);
+  FailingContent.mockImplementation(() => <AppText>Recovered</AppText>);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+});

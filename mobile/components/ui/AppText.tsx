@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { textVariants, type TextVariant } from '@/constants/typography';
+import { useAppTheme } from '@/contexts/ThemeContext';
+
+const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...props
+}: AppTextProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textVariants[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

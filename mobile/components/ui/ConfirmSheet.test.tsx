@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWithProviders } from '@/test/renderApp';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+async function renderConfirmSheet() {
+  const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  await renderWithProviders(
+    <ConfirmSheet title="Delete?" message="This is final." confirmLabel="Delete" {...handlers} />,
+  );
+  return handlers;
+}
+
+it('confirms when the main button is pressed', async () => {
+  const { onConfirm } = await renderConfirmSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+it("cancels on Android's back button", async () => {
+  const { onCancel } = await renderConfirmSheet();
+
+  fireEvent(screen.getByText('Delete?'), 'requestClose');
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

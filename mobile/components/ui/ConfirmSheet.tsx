@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { spacing } from '@/constants/layout';
+import { createStylesHook } from '@/contexts/ThemeContext';
+import { t } from '@/lib/i18n';
+
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Sheet } from './Sheet';
+
+interface ConfirmSheetProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  /** Also called for a tap outside the sheet, a drag down and Android's back button. */
+  onCancel: () => void;
+}
+
+/** A question over the whole screen. It is open for as long as it is mounted. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  isDestructive = false,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const styles = useStyles();
+  const buttons = (
+    <>
+      <ActionButton
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        size="large"
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <ActionButton label={cancelLabel} variant="secondary" size="large" onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <Pressable accessible={false} onPress={onCancel} style={styles.scrim} />
+        <Sheet footer={buttons} onDismiss={onCancel}>
+          <View style={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="secondaryText">{message}</AppText>
+            {children}
+          </View>
+        </Sheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.smd,
+  },
+}));

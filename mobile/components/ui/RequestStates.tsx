@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { ConnectionError, describeRequestError } from '@/lib/api/requestError';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { t } from '@/lib/i18n';
+
+import { EmptyState } from './EmptyState';
+
+export function LoadingState(): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Takes the place of content whose request failed. */
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  const description = describeRequestError(error);
+  const action = { label: t('common.retry'), onPress: onRetry };
+  useAnnouncement(description);
+
+  return error instanceof ConnectionError ? (
+    <EmptyState
+      icon="wifi-off"
+      tone="neutral"
+      title={description}
+      message={t('common.noConnectionHint')}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed')}
+      message={description}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xl } });

@@ -1,0 +1,158 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/layout';
+import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { useTabBarClearance } from '@/navigation/useTabBarClearance';
+
+const SCREEN_MARGIN = spacing.sm;
+const HANDLE_AREA_HEIGHT = 21;
+
+interface SheetProps extends PropsWithChildren {
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  /** True in a tab screen that shows its tab bar. */
+  hasTabBar?: boolean;
+  /** The height at the top of the screen that the sheet never covers. */
+  topClearance?: number;
+  /** Lets the rider drag the sheet down until only this much of the content shows. */
+  collapsedContentHeight?: number;
+  /** Lets the rider drag the sheet off the screen. Called once it has gone. */
+  onDismiss?: () => void;
+  /** Reports the distance from the top of the resting sheet to the bottom of the screen. */
+  onCoveredHeightChange?: (height: number) => void;
+}
+
+// BottomSheet takes its footer as a component, and would remount an inline one on every render.
+const FooterContext = createContext<ReactNode>(null);
+
+/** A floating sheet that is as tall as its content. It is open for as long as it is mounted. */
+export function Sheet({
+  footer,
+  hasTabBar = false,
+  topClearance,
+  collapsedContentHeight,
+  onDismiss,
+  onCoveredHeightChange,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { springs } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const screenHeight = useSafeAreaFrame().height;
+  const { bottomMargin, bottomPadding } = useBottomSpacing(hasTabBar);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(bottomPadding);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const frameHeight = HANDLE_AREA_HEIGHT + footerHeight;
+  const maxHeight = screenHeight - (topClearance ?? insets.top + spacing.lg) - bottomMargin;
+  const fullHeight = Math.min(frameHeight + contentHeight, maxHeight);
+  const collapsedHeight = Math.min(frameHeight + (collapsedContentHeight ?? Infinity), fullHeight);
+  const snapPoints = collapsedHeight < fullHeight ? [collapsedHeight, fullHeight] : [fullHeight];
+  const coveredHeight = (isCollapsed ? collapsedHeight : fullHeight) + bottomMargin;
+
+  useEffect(() => {
+    onCoveredHeightChange?.(coveredHeight);
+  }, [coveredHeight, onCoveredHeightChange]);
+
+  const measuredFooter = (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomPadding }]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <FooterContext value={measuredFooter}>
+      <BottomSheet
+        accessible={false}
+        index={isCollapsed ? 0 : snapPoints.length - 1}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose={onDismiss !== undefined}
+        animationConfigs={springs.movement}
+        bottomInset={bottomMargin}
+        onChange={(index) => setIsCollapsed(index === 0 && snapPoints.length > 1)}
+        onClose={onDismiss}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        footerComponent={SheetFooter}
+        containerStyle={styles.container}
+        style={styles.sheet}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: footerHeight }}
+        >
+          <View
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={styles.content}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
+  );
+}
+
+/** A sheet ends above a docked tab bar, and runs behind a floating tab bar or the home bar. */
+function useBottomSpacing(hasTabBar: boolean): { bottomMargin: number; bottomPadding: number } {
+  const { platformStyle } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+
+  if (!hasTabBar)
+    return { bottomMargin: SCREEN_MARGIN, bottomPadding: Math.max(insets.bottom, spacing.md) };
+  if (platformStyle === 'ios')
+    return { bottomMargin: SCREEN_MARGIN, bottomPadding: tabBarClearance };
+  return { bottomMargin: tabBarClearance + SCREEN_MARGIN, bottomPadding: spacing.md };
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
+const useStyles = createStylesHook(({ colors, radii }) => ({
+  container: { marginHorizontal: SCREEN_MARGIN, borderRadius: radii.sheet },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 8px ${colors.shadow}`,
+  },
+  handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: 36, height: 5, borderRadius: radii.capsule, backgroundColor: colors.handle },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+  },
+}));

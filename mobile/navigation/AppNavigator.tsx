@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { MapScreen } from '@/screens/MapScreen';
+import { PlannerScreen } from '@/screens/PlannerScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+
+import { accountScreens } from './accountScreens';
+import { moderationScreens } from './moderationScreens';
+import { plannerScreens } from './plannerScreens';
+import { rideScreens } from './rideScreens';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: { Map: MapScreen, Planner: PlannerScreen, Profile: ProfileScreen },
+});
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { Tabs, ...plannerScreens, ...rideScreens, ...accountScreens, ...moderationScreens },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function AppNavigator(): ReactNode {
+  const { colors, colorScheme } = useAppTheme();
+  return (
+    <Navigation
+      theme={{
+        ...DefaultTheme,
+        dark: colorScheme === 'dark',
+        colors: { ...DefaultTheme.colors, background: colors.page },
+      }}
+    />
+  );
+}
