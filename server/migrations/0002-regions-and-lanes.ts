@@ -1,1 +1,35 @@
-export async function up(): Promise<void> {}
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table regions (
+      name text primary key,
+      checksum text not null,
+      data_date timestamptz not null,
+      imported_at timestamptz not null default now(),
+      coverage geometry(Geometry, 4326) not null
+    );
+
+    create table region_cells (
+      region_name text references regions on delete cascade,
+      x integer,
+      y integer,
+      road_node_count integer not null,
+      primary key (region_name, x, y)
+    );
+
+    create table routing_graphs (
+      version text primary key,
+      sequence_number integer generated always as identity,
+      leased_until timestamptz not null default '-infinity'
+    );
+
+    create table lane_segments (
+      id text primary key,
+      kind text not null check (kind in ('path', 'lane', 'signedRoute')),
+      name text,
+      geometry geometry(LineString, 4326) not null
+    );
+    create index on lane_segments using gist (geometry);
+  `.execute(database);
+}

@@ -1,0 +1,44 @@
+import type { Position } from '@pedalane/core';
+import { sql } from 'kysely';
+
+import type { WayNode } from '../opl';
+import { replaceRows } from '../replaceRows';
+import { streamWays } from '../streamWays';
+import type { ImportContext, MergedExtract } from '../types';
+
+/** Makes the lane segments match the extract, and returns their count. */
+export async function loadLanes({ extract, database, copyRows }: ImportContext): Promise<number> {
+  await sql`create temporary table staged_lanes (like lane_segments) on commit drop`.execute(
+    database,
+  );
+  const valueColumns = ['kind', 'name', 'geometry'];
+  const rowCount = await copyRows('staged_lanes', ['id', ...valueColumns], streamRows(extract));
+  await replaceRows(database, {
+    table: 'lane_segments',
+    stagingTable: 'staged_lanes',
+    keyColumns: ['id'],
+    valueColumns,
+  });
+  return rowCount;
+}
+
+async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
+  for await (const { id, tags, nodes, laneKind } of streamWays(extract, ['w/highway'])) {
+    if (!laneKind) continue;
+    for (const [index, positions] of splitAtMissingNodes(nodes).entries()) {
+      const segmentId = index === 0 ? `w${id}` : `w${id}.${index}`;
+      const vertices = positions.map(({ lat, lng }) => `${lng} ${lat}`);
+      yield [segmentId, laneKind, tags.name, `SRID=4326;LINESTRING(${vertices.join()})`];
+    }
+  }
+}
+
+/** A way that leaves the extract and returns must not be drawn straight across the gap. */
+function splitAtMissingNodes(nodes: WayNode[]): Position[][] {
+  const parts: Position[][] = [[]];
+  for (const { position } of nodes) {
+    if (position) parts.at(-1)?.push(position);
+    else parts.push([]);
+  }
+  return parts.filter((positions) => positions.length >= 2);
+}

@@ -1,0 +1,62 @@
+import type { Position } from '@pedalane/core';
+
+import type { OsmTags } from './types';
+
+// OPL is osmium's text format, one object a line: https://osmcode.org/opl-file-format/
+// These parsers read it as written without metadata.
+
+export interface WayNode {
+  id: number;
+  /** Absent when the extract lacks the node. */
+  position?: Position;
+}
+
+export interface OplWay {
+  id: number;
+  tags: OsmTags;
+  nodes: WayNode[];
+}
+
+/** Parses a line such as `w7 Thighway=path Nn1x8.69y49.41,n2xy`. */
+export function parseWay(line: string): OplWay {
+  const [id = '', tags = '', nodes = ''] = line.split(' ');
+  return { id: Number(id.slice(1)), tags: parseTags(tags), nodes: splitList(nodes).map(parseNode) };
+}
+
+/** Parses a line such as `r9 Troute=bicycle Mw7@forward,n1@`. Its `wayIds` are `['w7']`. */
+export function parseRelation(line: string): { tags: OsmTags; wayIds: string[] } {
+  const [, tags = '', members = ''] = line.split(' ');
+  const wayIds = splitList(members)
+    .filter((member) => member.startsWith('w'))
+    .map((member) => member.slice(0, member.indexOf('@')));
+  return { tags: parseTags(tags), wayIds };
+}
+
+function parseNode(text: string): WayNode {
+  const id = Number.parseInt(text.slice(1));
+  const xIndex = text.indexOf('x');
+  const yIndex = text.indexOf('y');
+  if (yIndex <= xIndex + 1) return { id };
+  const lng = Number(text.slice(xIndex + 1, yIndex));
+  return { id, position: { lat: Number(text.slice(yIndex + 1)), lng } };
+}
+
+function parseTags(field: string): OsmTags {
+  const tags: OsmTags = {};
+  for (const tag of splitList(field)) {
+    const [key = '', value = ''] = tag.split('=');
+    tags[unescapeText(key)] = unescapeText(value);
+  }
+  return tags;
+}
+
+/** A field is one letter and a comma-separated list. */
+function splitList(field: string): string[] {
+  return field.length > 1 ? field.slice(1).split(',') : [];
+}
+
+function unescapeText(text: string): string {
+  return text.replace(/%([0-9a-f]+)%/g, (_match, hex: string) =>
+    String.fromCodePoint(Number.parseInt(hex, 16)),
+  );
+}
