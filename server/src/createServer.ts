@@ -1,15 +1,8 @@
-import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-
 import { registerAuthEndpoints } from './auth/endpoints';
 import { registerContributionEndpoints } from './contributions/endpoints';
 import { registerGeocodingEndpoints } from './geocoding/endpoints';
 import { registerHealthEndpoints } from './health/endpoints';
-import { handleError } from './http/errorHandler';
+import { createHttpServer } from './http/httpServer';
 import type { Server, ServerDependencies, ServerOptions } from './http/types';
 import { registerLaneEndpoints } from './lanes/endpoints';
 import { registerModerationEndpoints } from './moderation/endpoints';
@@ -19,13 +12,9 @@ import { registerThreadEndpoints } from './threads/endpoints';
 
 export async function createServer(
   dependencies: ServerDependencies,
-  { logger, trustProxy }: ServerOptions,
+  options: ServerOptions,
 ): Promise<Server> {
-  const server = Fastify({ logger, trustProxy }).withTypeProvider<ZodTypeProvider>();
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
-  server.setErrorHandler(handleError);
-
+  const server = await createHttpServer(options);
   registerHealthEndpoints(server, dependencies);
   registerRoutingEndpoints(server, dependencies);
   registerGeocodingEndpoints(server, dependencies);

@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 import { HttpError } from './httpError';
+import { describeErrorForLog } from './requestLogging';
 
 export function handleError(
   error: FastifyError,
@@ -9,8 +10,13 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, response } = convertToHttpError(error);
-  if (statusCode === 500) request.log.error(error);
+  if (statusCode === 500)
+    request.log.error({ error: describeErrorForLog(error) }, 'Request failed');
   void reply.status(statusCode).send(response);
+}
+
+export function handleUnknownRoute(): never {
+  throw new HttpError(404, { code: 'not_found', message: 'We could not find that.' });
 }
 
 function convertToHttpError(error: FastifyError): HttpError {
