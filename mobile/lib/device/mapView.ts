@@ -57,7 +57,7 @@ export interface MapViewProps {
   isInteractive?: boolean;
   /** Called once the map is ready, and each time that the camera comes to rest. */
   onViewportChange?: (viewport: MapViewport) => void;
-  /** Called when the rider starts to pan, zoom or rotate the map. */
+  /** Called when the rider starts to pan or zoom the map. Only `cameraTarget` rotates it. */
   onGestureStart?: () => void;
   onPress?: (position: Position) => void;
   onLongPress?: (position: Position) => void;
