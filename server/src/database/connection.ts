@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 
 import type { AccountTables } from '../auth/tables';
@@ -24,6 +24,10 @@ export type Tables = AccountTables &
 export type Database = Kysely<Tables>;
 
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  return createQueryBuilder(await connectPool(databaseUrl));
+}
+
+export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -37,6 +41,10 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
       `Cannot connect to PostgreSQL (${error.message || error.code}). Start the server, or correct DATABASE_URL.`,
     );
   });
+  return pool;
+}
+
+export function createQueryBuilder(pool: PostgresPool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
