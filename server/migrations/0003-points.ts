@@ -2,6 +2,8 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
+    create extension if not exists btree_gist;
+
     create table points (
       id uuid primary key default gen_random_uuid(),
       category text not null
@@ -19,9 +21,24 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       source text not null check (source in ('team', 'contribution', 'business', 'import')),
       created_by uuid,
       is_moderated boolean not null default false,
+      osm_key text,
+      is_in_extract boolean not null default false,
       updated_at timestamptz not null default now()
     );
     create index points_active_location on points using gist (location) where status = 'active';
+    create index points_active_category_location on points using gist (category, location)
+      where status = 'active';
+    create index points_station_location on points using gist (location)
+      where category = 'bikeShare';
+    create unique index points_osm_key on points (osm_key) where osm_key is not null;
+
+    create table feed_stations (
+      point_id uuid primary key references points,
+      feed_url text not null,
+      station_id text not null,
+      is_listed boolean not null,
+      unique (feed_url, station_id)
+    );
 
     create table station_statuses (
       point_id uuid primary key references points,

@@ -53,6 +53,7 @@ export const pointSchema = positionSchema.extend({
   verified: z.boolean(),
   status: z.enum(['active', 'retired']),
   source: z.enum(['team', 'contribution', 'business', 'import']),
+  createdBy: idSchema.nullable().optional().describe('Sent only to moderators'),
   updatedAt: timestampSchema,
   stationStatus: stationStatusSchema.nullable(),
 });

@@ -11,7 +11,18 @@ interface PointsTable extends PointDraft {
   createdBy: string | null;
   /** Set by a moderator's edit or retirement. Imports and feeds do not change such a row. */
   isModerated: Generated<boolean>;
+  /** The OSM id, such as `n7`. A store's is `n7/store`, since its object may give two points. */
+  osmKey: string | null;
+  isInExtract: Generated<boolean>;
   updatedAt: Generated<Date>;
+}
+
+/** Links a GBFS station to its point. The row outlives the listing, so that the id is stable. */
+interface FeedStationsTable {
+  pointId: string;
+  feedUrl: string;
+  stationId: string;
+  isListed: boolean;
 }
 
 interface StationStatusesTable {
@@ -23,5 +34,6 @@ interface StationStatusesTable {
 
 export interface PointTables {
   points: PointsTable;
+  feedStations: FeedStationsTable;
   stationStatuses: StationStatusesTable;
 }
