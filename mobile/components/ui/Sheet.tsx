@@ -50,7 +50,6 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
-  const { springs } = useAppTheme();
   const insets = useSafeAreaInsets();
   const screenHeight = useSafeAreaFrame().height;
   const { bottomMargin, bottomPadding } = useBottomSpacing(hasTabBar);
@@ -61,9 +60,13 @@ export function Sheet({
   const frameHeight = HANDLE_AREA_HEIGHT + footerHeight;
   const maxHeight = screenHeight - (topClearance ?? insets.top + spacing.lg) - bottomMargin;
   const fullHeight = Math.min(frameHeight + contentHeight, maxHeight);
-  const collapsedHeight = Math.min(frameHeight + (collapsedContentHeight ?? Infinity), fullHeight);
-  const snapPoints = collapsedHeight < fullHeight ? [collapsedHeight, fullHeight] : [fullHeight];
-  const coveredHeight = (isCollapsed ? collapsedHeight : fullHeight) + bottomMargin;
+  const collapsedHeight = Math.min(frameHeight + (collapsedContentHeight ?? 0), fullHeight - 1);
+  // BottomSheet finds its index by position, so the snap points must be distinct, and their count
+  // must not change while it is mounted: it would collapse or close by itself.
+  const isCollapsible = collapsedContentHeight !== undefined;
+  const snapPoints = isCollapsible ? [collapsedHeight, fullHeight] : [fullHeight];
+  const coveredHeight =
+    (isCollapsible && isCollapsed ? collapsedHeight : fullHeight) + bottomMargin;
 
   useEffect(() => {
     onCoveredHeightChange?.(coveredHeight);
@@ -81,14 +84,16 @@ export function Sheet({
   return (
     <FooterContext value={measuredFooter}>
       <BottomSheet
+        key={snapPoints.length}
         accessible={false}
-        index={isCollapsed ? 0 : snapPoints.length - 1}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={snapPoints.length - 1}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enablePanDownToClose={onDismiss !== undefined}
-        animationConfigs={springs.movement}
         bottomInset={bottomMargin}
-        onChange={(index) => setIsCollapsed(index === 0 && snapPoints.length > 1)}
+        onChange={(index) => setIsCollapsed(isCollapsible && index === 0)}
         onClose={onDismiss}
         backgroundComponent={null}
         handleComponent={SheetHandle}
@@ -102,6 +107,7 @@ export function Sheet({
         >
           <View
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            onAccessibilityEscape={onDismiss}
             style={styles.content}
           >
             {children}
