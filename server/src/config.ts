@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -35,7 +36,7 @@ export const serverConfigSchema = storageConfigSchema.extend({
 /** Validates `environment` against `schema`. An empty variable counts as unset. */
 export function readConfig<Config>(
   schema: z.ZodType<Config>,
-  environment: NodeJS.ProcessEnv = process.env,
+  environment: NodeJS.ProcessEnv = loadEnvironment(),
 ): Config {
   const variables = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
@@ -45,4 +46,10 @@ export function readConfig<Config>(
 
   const lines = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
   throw new OperatorError(lines.join('\n'));
+}
+
+/** Adds the variables of `.env` in the working directory. A variable that is already set wins. */
+function loadEnvironment(): NodeJS.ProcessEnv {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
 }
