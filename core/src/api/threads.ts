@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import { THREAD_MESSAGE_LENGTH, THREAD_SUBJECT_LENGTH } from '../limits';
+import { guestHeadersSchema, idempotencyHeadersSchema } from './accounts';
 import { createTextSchema, idSchema, timestampSchema } from './fields';
+
+export const threadPostHeadersSchema = guestHeadersSchema.extend(idempotencyHeadersSchema.shape);
 
 export const threadRequestSchema = z.object({
   subject: createTextSchema(THREAD_SUBJECT_LENGTH),

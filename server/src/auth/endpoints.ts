@@ -1,3 +1,69 @@
-import type { Server, ServerDependencies } from '../http/types';
+import {
+  codeRequestSchema,
+  guestHeadersSchema,
+  sessionRequestSchema,
+  sessionResponseSchema,
+  userSchema,
+  userUpdateSchema,
+} from '@pedalane/core';
 
-export function registerAuthEndpoints(_server: Server, _dependencies: ServerDependencies): void {}
+import type { Server, ServerDependencies } from '../http/types';
+import { getGuestTokenHash, getSession, registerPrivateEndpoints } from './authentication';
+import { scheduleCleanup } from './cleanup';
+import { deleteAccount } from './deleteAccount';
+import { getClientAddress } from './rateLimits';
+import { deleteSession } from './sessionQueries';
+import { issueSignInCode, signIn } from './signIn';
+import { getUser, updateUser } from './userQueries';
+
+export function registerAuthEndpoints(server: Server, dependencies: ServerDependencies): void {
+  registerSignInEndpoints(server, dependencies);
+  registerPrivateEndpoints(server, dependencies, 'user', registerAccountEndpoints);
+  scheduleCleanup(server, dependencies);
+}
+
+function registerSignInEndpoints(server: Server, dependencies: ServerDependencies): void {
+  server.post('/auth/codes', { schema: { body: codeRequestSchema } }, async (request, reply) => {
+    const codeRequest = { email: request.body.email, clientAddress: getClientAddress(request) };
+    await issueSignInCode(dependencies, codeRequest, request.log);
+    return reply.status(204).send();
+  });
+
+  server.post(
+    '/auth/sessions',
+    {
+      schema: {
+        headers: guestHeadersSchema,
+        body: sessionRequestSchema,
+        response: { 200: sessionResponseSchema },
+      },
+    },
+    (request) => signIn(dependencies, request.body, getGuestTokenHash(request)),
+  );
+}
+
+function registerAccountEndpoints(server: Server, { database }: ServerDependencies): void {
+  server.delete('/auth/sessions/current', async (request, reply) => {
+    await deleteSession(database, getSession(request).tokenHash);
+    return reply.status(204).send();
+  });
+
+  server.get('/me', { schema: { response: { 200: userSchema } } }, (request) =>
+    getUser(database, getSession(request).userId),
+  );
+
+  server.patch(
+    '/me',
+    { schema: { body: userUpdateSchema, response: { 200: userSchema } } },
+    async (request) => {
+      const { userId } = getSession(request);
+      await updateUser(database, userId, request.body);
+      return getUser(database, userId);
+    },
+  );
+
+  server.delete('/me', async (request, reply) => {
+    await deleteAccount(database, getSession(request).userId);
+    return reply.status(204).send();
+  });
+}
