@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['{core,server,dev,bench}/vitest.config.{ts,mts}'] },
+  test: { projects: ['{core,server,dev,bench,e2e/release}/vitest.config.{ts,mts}'] },
 });

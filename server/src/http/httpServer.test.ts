@@ -1,0 +1,100 @@
+import { positionSchema } from '@pedalane/core';
+import { describe, expect, it } from 'vitest';
+
+import { createHttpServer } from './httpServer';
+
+async function createExampleServer(options = {}) {
+  const server = await createHttpServer({ rateLimitPerMinute: 100, ...options });
+  server.get('/text', () => 'x'.repeat(10_000));
+  server.post('/position', { schema: { body: positionSchema } }, (request) => request.body);
+  server.get('/failure', (request) => {
+    throw new Error(`invalid input\n"${request.query.q}"`);
+  });
+  return server;
+}
+
+describe('errors', () => {
+  it('names the invalid parameter', async () => {
+    const server = await createExampleServer();
+
+    const response = await server.inject().post('/position').body({ lat: 91, lng: 0 });
+
+    expect(response.json()).toMatchObject({
+      code: 'invalid_request',
+      details: [{ parameter: '/lat' }],
+    });
+  });
+
+  it('refuses a body over the size limit', async () => {
+    const server = await createExampleServer();
+
+    const response = await server
+      .inject()
+      .post('/position')
+      .body({ text: 'x'.repeat(600_000) });
+
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('hides the message of an unexpected error', async () => {
+    const server = await createExampleServer();
+
+    const response = await server.inject('/failure?q=secret');
+
+    expect(response.json()).toEqual({
+      code: 'internal_error',
+      message: expect.not.stringContaining('secret'),
+    });
+  });
+
+  it.each([
+    ['/missing', 'not_found'],
+    ['/%zz', 'invalid_request'],
+  ])('answers %s with the code %s', async (url, code) => {
+    const server = await createExampleServer();
+
+    expect((await server.inject(url)).json().code).toBe(code);
+  });
+});
+
+describe('rate limit', () => {
+  async function requestFromTwoForwardedClients(trustProxy) {
+    const server = await createExampleServer({ rateLimitPerMinute: 1, trustProxy });
+    await server.inject().get('/text').headers({ 'x-forwarded-for': '192.0.2.1' });
+    return server.inject().get('/text').headers({ 'x-forwarded-for': '192.0.2.2' });
+  }
+
+  it('counts each client of a trusted proxy separately', async () => {
+    expect((await requestFromTwoForwardedClients(['127.0.0.1'])).statusCode).toBe(200);
+  });
+
+  it('ignores X-Forwarded-For without a trusted proxy', async () => {
+    expect((await requestFromTwoForwardedClients(false)).statusCode).toBe(429);
+  });
+});
+
+describe('logs', () => {
+  it.each(['/text', '/failure', '/missing', '/%zz'])(
+    'hold no query or token of a request to %s',
+    async (path) => {
+      const lines = [];
+      const server = await createExampleServer({
+        logger: { stream: { write: (line) => lines.push(line) } },
+      });
+      await server.inject('/text');
+
+      await server.inject().get(`${path}?q=secret`).headers({ authorization: 'Bearer secret' });
+
+      expect(lines).not.toEqual([]);
+      expect(lines.join()).not.toContain('secret');
+    },
+  );
+});
+
+it('compresses a large response', async () => {
+  const server = await createExampleServer();
+
+  const response = await server.inject().get('/text').headers({ 'accept-encoding': 'gzip' });
+
+  expect(response.headers['content-encoding']).toBe('gzip');
+});
