@@ -12,7 +12,7 @@ export interface PositionFix extends Position {
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'switchedOff';
 
 export interface LocationService {
-  /** Returns the current access. Prompts only if the rider has not answered the prompt before. */
+  /** Returns the current access. After the rider has answered, prompts at most once a launch. */
   requestAccess: () => Promise<LocationAccess>;
   /** Reports fixes while the app is in the foreground, starting with a recent one if there is any. */
   watchPosition: (onFix: (fix: PositionFix) => void) => Unsubscribe;

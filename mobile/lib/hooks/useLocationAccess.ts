@@ -7,7 +7,11 @@ import type { LocationAccess } from '@/lib/device/location';
  * Returns undefined until the access is known. It is read again whenever the app comes to the
  * foreground, since the rider may have changed it in the system settings.
  */
-export function useLocationAccess(): LocationAccess | undefined {
+export function useLocationAccess(refetchIntervalMs?: number): LocationAccess | undefined {
   const { location } = useServices();
-  return useQuery({ queryKey: ['locationAccess'], queryFn: location.requestAccess }).data;
+  return useQuery({
+    queryKey: ['locationAccess'],
+    queryFn: location.requestAccess,
+    refetchInterval: refetchIntervalMs,
+  }).data;
 }
