@@ -66,7 +66,7 @@ export const pointsQuerySchema = z.object({
     .max(120)
     .describe('Comma-separated; every category when empty or absent')
     .default('')
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .transform((text) => [...new Set(text.split(/[\s,]+/))].filter(Boolean))
     .pipe(z.array(pointCategorySchema)),
 });
 

@@ -1,3 +1,41 @@
-import type { Server, ServerDependencies } from '../http/types';
+import {
+  idParamsSchema,
+  pointSchema,
+  pointsQuerySchema,
+  pointsResponseSchema,
+} from '@pedalane/core';
 
-export function registerPointEndpoints(_server: Server, _dependencies: ServerDependencies): void {}
+import { findRequestSession } from '../auth/authentication';
+import { HttpError } from '../http/httpError';
+import type { Server, ServerDependencies } from '../http/types';
+import { findPointsInBox } from './boxQueries';
+import { findPoint, findPointCreatorId } from './queries';
+
+export function registerPointEndpoints(server: Server, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  server.get(
+    '/points',
+    { schema: { querystring: pointsQuerySchema, response: { 200: pointsResponseSchema } } },
+    ({ query }) => findPointsInBox(database, query.bbox, query.categories),
+  );
+
+  server.get(
+    '/points/:id',
+    { schema: { params: idParamsSchema, response: { 200: pointSchema } } },
+    async (request) => {
+      const { id } = request.params;
+      const point = await findPoint(database, id);
+      if (!point) {
+        throw new HttpError(404, {
+          code: 'point_not_found',
+          message: 'This place could not be found.',
+          details: { id },
+        });
+      }
+      const session = await findRequestSession(request, dependencies);
+      if (!session?.isModerator) return point;
+      return { ...point, createdBy: await findPointCreatorId(database, id) };
+    },
+  );
+}

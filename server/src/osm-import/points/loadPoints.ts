@@ -1,5 +1,43 @@
-import type { ImportContext } from '../types';
+import { sql } from 'kysely';
 
-export async function loadPoints(_context: ImportContext): Promise<number> {
-  return 0;
+import { updateImportedStatuses } from '../../points/importedStatus';
+import { acquireStationLock } from '../../stations/locks';
+import { streamFeatures } from '../streamFeatures';
+import type { ImportContext, MergedExtract } from '../types';
+import { getPointCategories, POINT_TAG_FILTERS } from './pointCategories';
+import { getPointTexts } from './pointTexts';
+import {
+  createFeatureTable,
+  insertNewPoints,
+  linkFeedStations,
+  stagePoints,
+  updateExistingPoints,
+  updateExtractMembership,
+} from './queries';
+
+/** Makes the imported points match the extract, and returns their count. Deletes no point. */
+export async function loadPoints({ extract, database, copyRows }: ImportContext): Promise<number> {
+  await createFeatureTable(database);
+  const columns = ['osm_key', 'category', 'name', 'address', 'hours', 'notes', 'geojson'];
+  const rowCount = await copyRows('point_features', columns, streamRows(extract));
+  await stagePoints(database);
+
+  await acquireStationLock(database);
+  await linkFeedStations(database);
+  await updateExtractMembership(database);
+  await updateExistingPoints(database);
+  await insertNewPoints(database);
+  await updateImportedStatuses(database, sql`osm_key is not null`);
+  return rowCount;
+}
+
+async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
+  for await (const { osmId, tags, geometry } of streamFeatures(extract, POINT_TAG_FILTERS)) {
+    for (const category of getPointCategories(tags)) {
+      // The key omits other categories, so that a rack that becomes guarded keeps its id.
+      const osmKey = category === 'store' ? `${osmId}/store` : osmId;
+      const { name, address, hours, notes } = getPointTexts(tags, category);
+      yield [osmKey, category, name, address, hours, notes, JSON.stringify(geometry)];
+    }
+  }
 }
