@@ -2,8 +2,11 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
+    create table imports (id uuid primary key default gen_random_uuid());
+
     create table regions (
       name text primary key,
+      import_id uuid not null references imports,
       checksum text not null,
       data_date timestamptz not null,
       imported_at timestamptz not null default now(),
@@ -19,7 +22,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table routing_graphs (
-      version text primary key,
+      version uuid primary key references imports,
       sequence_number integer generated always as identity,
       leased_until timestamptz not null default '-infinity'
     );
@@ -31,5 +34,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       geometry geometry(LineString, 4326) not null
     );
     create index on lane_segments using gist (geometry);
+
+    create table lane_chains (
+      id text primary key,
+      kind text not null,
+      length_m real not null,
+      geometry geometry(LineString, 4326) not null
+    );
+    create index on lane_chains using gist (geometry);
+    create index on lane_chains (length_m);
   `.execute(database);
 }

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
-import { MAX_POLYLINE_LENGTH, MAX_ROUTE_OPTION_COUNT } from '../limits';
+import { measureLine } from '../geometry/measuredLine';
+import { decodePolyline } from '../geometry/polyline';
+import { MAX_POLYLINE_LENGTH, MAX_ROUTE_OPTION_COUNT, MAX_TRIP_DISTANCE_M } from '../limits';
 import { boundingBoxSchema } from './fields';
+
+/** Leaves room for the longest trip with a detour around a bay or a mountain range. */
+const MAX_CORRIDOR_LENGTH_M = 5 * MAX_TRIP_DISTANCE_M;
+/** Pairs of numbers. A number is up to five continuation characters and one final character. */
+const POLYLINE_PATTERN = /^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/;
 
 export const laneKindSchema = z.enum(['path', 'lane', 'signedRoute']);
 export type LaneKind = z.infer<typeof laneKindSchema>;
@@ -23,8 +30,21 @@ export const lanesResponseSchema = z.object({
 });
 export type LanesResponse = z.infer<typeof lanesResponseSchema>;
 
+const polylineSchema = z
+  .string()
+  .max(MAX_POLYLINE_LENGTH, { abort: true })
+  .regex(POLYLINE_PATTERN, { error: 'must be an encoded polyline', abort: true })
+  .superRefine((polyline, context) => {
+    const coords = decodePolyline(polyline);
+    if (coords.some(([lat, lng]) => Math.abs(lat) > 90 || Math.abs(lng) > 180)) {
+      context.addIssue('must hold valid positions, encoded with precision 5');
+    } else if (measureLine(coords).lengthM > MAX_CORRIDOR_LENGTH_M) {
+      context.addIssue(`must be at most ${MAX_CORRIDOR_LENGTH_M} m long`);
+    }
+  });
+
 export const corridorRequestSchema = z.object({
-  polylines: z.array(z.string().min(1).max(MAX_POLYLINE_LENGTH)).min(1).max(MAX_ROUTE_OPTION_COUNT),
+  polylines: z.array(polylineSchema).min(1).max(MAX_ROUTE_OPTION_COUNT),
 });
 export type CorridorRequest = z.infer<typeof corridorRequestSchema>;
 

@@ -1,25 +1,22 @@
-import path from 'node:path';
-import { parseArgs } from 'node:util';
-
-import { readConfig, storageConfigSchema } from '../config';
 import { importRegion } from '../osm-import/importRegion';
+import { createImportOptions } from './importOptions';
+import { parseArguments, resolvePathArgument } from './parseArguments';
 import { OperatorError, runCommand } from './runCommand';
 
+const USAGE = 'Usage: npm run import:osm -- FILE [--region NAME] [--force]';
+
 await runCommand(async () => {
-  const {
-    values,
-    positionals: [file],
-  } = parseArgs({
-    allowPositionals: true,
-    options: { region: { type: 'string' }, force: { type: 'boolean' } },
+  const { values, positionals } = parseArguments(USAGE, {
+    region: { type: 'string' },
+    force: { type: 'boolean' },
   });
-  if (!file) throw new OperatorError('Usage: npm run import:osm -- FILE [--region NAME]');
-  const config = readConfig(storageConfigSchema);
+  const [file] = positionals;
+  if (!file || positionals.length > 1) throw new OperatorError(USAGE);
+
   await importRegion({
-    databaseUrl: config.DATABASE_URL,
-    dataDirectory: config.DATA_DIRECTORY,
-    filePath: path.resolve(process.env.INIT_CWD ?? '', file),
+    ...createImportOptions(),
+    filePath: resolvePathArgument(file),
     regionName: values.region,
-    reportProgress: console.log,
+    force: values.force,
   });
 });

@@ -1,38 +1,58 @@
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { OperatorError } from '../commands/runCommand';
 import type { Database } from '../database/connection';
 
-const SUBDIRECTORIES = ['extracts', 'graphs', 'imports'] as const;
+// Every path is named after the import that wrote it. Clean-up goes by those names, so it never
+// touches the operator's own files, or those of another database.
 
-export function getExtractPath(dataDirectory: string, checksum: string): string {
-  return path.join(dataDirectory, 'extracts', `${checksum}.osm.pbf`);
+export function getExtractPath(dataDirectory: string, importId: string): string {
+  return path.join(dataDirectory, 'extracts', `${importId}.osm.pbf`);
 }
 
-export function getGraphDirectory(dataDirectory: string, version: string): string {
-  return path.join(dataDirectory, 'graphs', version);
+export function getGraphDirectory(dataDirectory: string, importId: string): string {
+  return path.join(dataDirectory, 'graphs', importId);
 }
 
-export async function createTemporaryDirectory(dataDirectory: string): Promise<string> {
-  for (const subdirectory of SUBDIRECTORIES) {
-    await mkdir(path.join(dataDirectory, subdirectory), { recursive: true });
+export function getTemporaryDirectory(dataDirectory: string, importId: string): string {
+  return path.join(dataDirectory, 'temporary', importId);
+}
+
+export async function createDirectory(directory: string): Promise<void> {
+  await mkdir(directory, { recursive: true }).catch((error: Error) => {
+    throw new OperatorError(`DATA_DIRECTORY must be a writable directory (${error.message}).`);
+  });
+}
+
+/** Flushes the files under `directory` to disk, so that they survive a power cut as a commit does. */
+export async function syncDirectory(directory: string): Promise<void> {
+  for (const relativePath of ['..', '.', ...(await readdir(directory, { recursive: true }))]) {
+    const file = await open(path.join(directory, relativePath));
+    await file.sync().finally(() => file.close());
   }
-  return mkdtemp(path.join(dataDirectory, 'imports', 'import-'));
 }
 
-/** Deletes the extracts and graphs without a row, and all temporary files. Needs the import lock. */
+/** Deletes temporary files, and the extracts and graphs without a row. Needs the import lock. */
 export async function removeUnusedFiles(database: Database, dataDirectory: string): Promise<void> {
-  const regions = await database.selectFrom('regions').select('checksum').execute();
-  const graphs = await database.selectFrom('routingGraphs').select('version').execute();
-  const usedPaths = new Set([
-    ...regions.map(({ checksum }) => getExtractPath(dataDirectory, checksum)),
-    ...graphs.map(({ version }) => getGraphDirectory(dataDirectory, version)),
-  ]);
-  for (const subdirectory of SUBDIRECTORIES) {
-    for (const name of await readdir(path.join(dataDirectory, subdirectory))) {
-      const entryPath = path.join(dataDirectory, subdirectory, name);
-      // A subprocess of a killed import may still be writing, hence the retries.
-      if (!usedPaths.has(entryPath)) await rm(entryPath, { recursive: true, maxRetries: 5 });
+  const imports = await database
+    .selectFrom('imports')
+    .leftJoin('regions', 'importId', 'id')
+    .leftJoin('routingGraphs', 'version', 'id')
+    .select(['id', 'name as regionName', 'version as graphVersion'])
+    .execute();
+
+  for (const { id, regionName, graphVersion } of imports) {
+    await removePath(getTemporaryDirectory(dataDirectory, id));
+    if (!regionName) await removePath(getExtractPath(dataDirectory, id));
+    if (!graphVersion) await removePath(getGraphDirectory(dataDirectory, id));
+    if (!regionName && !graphVersion) {
+      await database.deleteFrom('imports').where('id', '=', id).execute();
     }
   }
+}
+
+/** Retries, because a subprocess of a killed import may still be writing there. */
+function removePath(entryPath: string): Promise<void> {
+  return rm(entryPath, { recursive: true, force: true, maxRetries: 5 });
 }

@@ -1,41 +1,103 @@
-import { rename } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { sql } from 'kysely';
-
-import { getExtractPath } from './dataDirectory';
-import { runImportSession } from './importSession';
-import { prepareExtract } from './prepareExtract';
+import { OperatorError } from '../commands/runCommand';
+import {
+  computeRetainedFraction,
+  saveStagedCells,
+  selectStagedCoverage,
+  stageCells,
+} from './coverage';
+import { createDirectory, getExtractPath, getGraphDirectory } from './dataDirectory';
+import { findCurrentGraphVersion } from './graphVersions';
+import { runImportSession, type ImportSession } from './importSession';
+import { createNoRoadsError } from './inspectFile';
+import { mergeExtracts } from './mergeExtracts';
+import { prepareExtract, type PreparedExtract } from './prepareExtract';
 import { rebuildData } from './rebuildData';
+import { getDefaultRegionName, normalizeRegionName } from './regionName';
 import { runStage } from './runStage';
 import type { ImportOptions } from './types';
+
+const MIN_RETAINED_FRACTION = 0.5;
 
 interface RegionImportOptions extends ImportOptions {
   filePath: string;
   /** By default, the file's name without its extensions. */
   regionName?: string;
+  /** Rebuilds even from an unchanged file, as is needed after the import rules change. */
+  force?: boolean;
+}
+
+interface NewRegion extends PreparedExtract {
+  name: string;
+  filePath: string;
+  extractPath: string;
 }
 
 /** Adds or refreshes one region. It commits everything or nothing. */
 export async function importRegion(options: RegionImportOptions): Promise<void> {
   const filePath = path.resolve(options.filePath);
-  const name =
-    options.regionName ?? path.basename(filePath).replace(/(\.(osm|pbf|xml|gz|bz2))+$/i, '');
+  const name = normalizeRegionName(options.regionName ?? getDefaultRegionName(filePath));
 
   await runImportSession(options, async (session) => {
+    const extractPath = getExtractPath(session.dataDirectory, session.importId);
+    await createDirectory(path.dirname(extractPath));
     const extract = await runStage(session, 'Reading the file', () =>
-      prepareExtract(session, filePath),
+      prepareExtract(session, filePath, extractPath),
     );
-    const { checksum, dataDate, bounds } = extract;
-    await rename(extract.path, getExtractPath(session.dataDirectory, checksum));
+    const region = { ...extract, name, filePath, extractPath };
+    if (!options.force && (await isUpToDate(session, region))) {
+      session.reportProgress(`Region "${name}" is up to date. Nothing changed.`);
+      return;
+    }
+
     await session.database.transaction().execute(async (database) => {
-      const coverage = sql<string>`st_expand(st_makeenvelope(${sql.join(bounds)}, 4326), 0.001)`;
-      await database.deleteFrom('regions').where('name', '=', name).execute();
-      await database.insertInto('regions').values({ name, checksum, dataDate, coverage }).execute();
+      await runStage(session, 'Coverage', () => saveRegion({ ...session, database }, region));
       await rebuildData({ ...session, database });
     });
-    session.reportProgress(
-      `Imported region "${name}". Restart the server to route on the new graph.`,
-    );
+    session.reportProgress(`Imported region "${name}". Restart the server to use the new graph.`);
   });
+}
+
+async function isUpToDate(
+  { database, dataDirectory }: ImportSession,
+  { name, checksum }: NewRegion,
+): Promise<boolean> {
+  const storedRegion = await database
+    .selectFrom('regions')
+    .select('importId')
+    .where('name', '=', name)
+    .where('checksum', '=', checksum)
+    .executeTakeFirst();
+  const graphVersion = await findCurrentGraphVersion(database);
+  if (!storedRegion || !graphVersion) return false;
+  return (
+    existsSync(getExtractPath(dataDirectory, storedRegion.importId)) &&
+    existsSync(getGraphDirectory(dataDirectory, graphVersion))
+  );
+}
+
+async function saveRegion(session: ImportSession, region: NewRegion): Promise<void> {
+  const { database, copyRows, importId } = session;
+  const { name, filePath, checksum, dataDate } = region;
+
+  const extract = await mergeExtracts(session, [region.extractPath]);
+  const cellCount = await stageCells({ extract, database, copyRows });
+  if (cellCount === 0) throw createNoRoadsError(filePath);
+
+  const retainedFraction = await computeRetainedFraction(database, name);
+  if (retainedFraction < MIN_RETAINED_FRACTION) {
+    const droppedPercent = Math.round(100 * (1 - retainedFraction));
+    throw new OperatorError(
+      `${filePath} would drop ${droppedPercent}% of the roads of region "${name}". To add it as another region, pass --region NAME. To drop "${name}", use npm run region:remove.`,
+    );
+  }
+
+  await database.deleteFrom('regions').where('name', '=', name).execute();
+  await database
+    .insertInto('regions')
+    .values({ name, importId, checksum, dataDate, coverage: selectStagedCoverage(region) })
+    .execute();
+  await saveStagedCells(database, name);
 }

@@ -11,6 +11,13 @@ export interface WayNode {
   position?: Position;
 }
 
+export interface RelationMember {
+  /** `n1`, `w2` or `r3`. */
+  osmId: string;
+  /** Escaped, as in the line. */
+  role: string;
+}
+
 export interface OplWay {
   id: number;
   tags: OsmTags;
@@ -23,13 +30,21 @@ export function parseWay(line: string): OplWay {
   return { id: Number(id.slice(1)), tags: parseTags(tags), nodes: splitList(nodes).map(parseNode) };
 }
 
-/** Parses a line such as `r9 Troute=bicycle Mw7@forward,n1@`. Its `wayIds` are `['w7']`. */
-export function parseRelation(line: string): { tags: OsmTags; wayIds: string[] } {
+/** Parses a line such as `r9 Troute=bicycle Mw7@forward,n1@`. */
+export function parseRelation(line: string): { tags: OsmTags; members: RelationMember[] } {
   const [, tags = '', members = ''] = line.split(' ');
-  const wayIds = splitList(members)
-    .filter((member) => member.startsWith('w'))
-    .map((member) => member.slice(0, member.indexOf('@')));
-  return { tags: parseTags(tags), wayIds };
+  return { tags: parseTags(tags), members: splitList(members).map(parseMember) };
+}
+
+/** Returns the line of a way with other nodes, or of a relation with other members. */
+export function replaceReferences(line: string, references: string[]): string {
+  const [osmId, tags, oldReferences = ''] = line.split(' ');
+  return `${osmId} ${tags} ${oldReferences.charAt(0)}${references.join()}`;
+}
+
+function parseMember(text: string): RelationMember {
+  const [osmId = '', role = ''] = text.split('@');
+  return { osmId, role };
 }
 
 function parseNode(text: string): WayNode {

@@ -9,7 +9,12 @@ export const OPL_FORMAT = 'opl,add_metadata=false';
 
 /** Runs osmium to its end, and returns its standard output. */
 export async function runOsmium(args: string[], signal: AbortSignal): Promise<string> {
-  const { stdout } = await execa('osmium', args, { cancelSignal: signal }).catch(rethrowError);
+  const { stdout } = await execa('osmium', args, { cancelSignal: signal }).catch(
+    (error: unknown) => {
+      throwIfFailure(error);
+      return { stdout: '' };
+    },
+  );
   return stdout;
 }
 
@@ -19,23 +24,28 @@ export async function* streamOsmiumLines(
   signal: AbortSignal,
 ): AsyncGenerator<string, undefined> {
   const subprocess = execa('osmium', args, { cancelSignal: signal, buffer: { stdout: false } });
+  // The result is awaited after the output, and must not be an unhandled rejection until then.
+  subprocess.catch(() => {});
   let partialLine = '';
   try {
-    for await (const chunk of subprocess.readable().setEncoding('utf8')) {
+    for await (const chunk of subprocess.stdout.setEncoding('utf8')) {
       const lines = `${partialLine}${chunk}`.split('\n');
       partialLine = lines.pop() ?? '';
       for (const line of lines) yield line;
     }
+    await subprocess.catch(throwIfFailure);
   } finally {
     subprocess.kill();
   }
 }
 
-function rethrowError(error: unknown): never {
-  if (error instanceof ExecaError && error.code === 'ENOENT') {
+function throwIfFailure(error: unknown): void {
+  if (!(error instanceof ExecaError)) throw error;
+  if (error.code === 'ENOENT') {
     throw new OperatorError(
       'Cannot find osmium. Install it (Debian: apt install osmium-tool; macOS: brew install osmium-tool).',
     );
   }
-  throw error;
+  // `getid` exits with 1 and no message when an id is absent, as `diff` does when files differ.
+  if (error.exitCode !== 1 || error.stderr) throw error;
 }

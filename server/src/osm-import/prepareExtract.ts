@@ -2,67 +2,65 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-import { ExecaError } from 'execa';
+import { inspectFile, type Bounds, type FileInfo } from './inspectFile';
+import { OPL_FORMAT, runOsmium, streamOsmiumLines } from './osmium';
+import { writeLines, type Workspace } from './selectObjects';
 
-import { OperatorError } from '../commands/runCommand';
-import { runOsmium } from './osmium';
-import { createTemporaryPath, type Workspace } from './selectObjects';
-
-type Bounds = [west: number, south: number, east: number, north: number];
-
-/** The output of `osmium fileinfo --extended --json`. */
-interface FileInfo {
-  header: { boxes: Bounds[]; with_history: boolean; option: Record<string, string> };
-  data: {
-    bbox: Bounds;
-    timestamp?: { last: string };
-    objects_ordered: boolean;
-    count: { nodes: number; ways: number };
-  };
-}
+const STORED_FORMAT = 'pbf,add_metadata=false,pbf_compression_level=1';
 
 export interface PreparedExtract {
-  path: string;
   checksum: string;
   dataDate: Date;
-  bounds: Bounds;
+  nodeBounds: Bounds;
+  /** The box that the extract was cut to, if its header states one. */
+  statedBounds?: Bounds;
 }
 
-/** Validates the OSM file at `filePath`, and converts it to a sorted PBF file without metadata. */
+/** Validates the file at `filePath`, and writes it to `outputPath` as sorted PBF without metadata. */
 export async function prepareExtract(
   workspace: Workspace,
   filePath: string,
+  outputPath: string,
 ): Promise<PreparedExtract> {
-  const { data } = await readFileInfo(filePath, workspace.signal);
-  const outputPath = createTemporaryPath(workspace, 'osm.pbf');
+  const { signal } = workspace;
+  const { header, data, inputArgs } = await inspectFile(filePath, signal);
+  const isNormalized = data.objects_ordered && !data.multiple_versions;
+  const sortedInputArgs = isNormalized
+    ? inputArgs
+    : [await writeLines(workspace, 'opl', streamSortedUniqueObjects(inputArgs, signal))];
   await runOsmium(
-    [
-      data.objects_ordered ? 'cat' : 'sort',
-      filePath,
-      '-f',
-      'pbf,add_metadata=false',
-      '-o',
-      outputPath,
-    ],
-    workspace.signal,
+    ['cat', ...sortedInputArgs, '-f', STORED_FORMAT, '-o', outputPath, '--fsync'],
+    signal,
   );
+
   const hash = createHash('sha256');
   await pipeline(createReadStream(outputPath), hash);
   return {
-    path: outputPath,
     checksum: hash.digest('hex'),
-    dataDate: new Date(),
-    bounds: data.bbox,
+    dataDate: findDataDate({ header, data }) ?? new Date(),
+    nodeBounds: data.bbox,
+    statedBounds: header.boxes[0],
   };
 }
 
-async function readFileInfo(filePath: string, signal: AbortSignal): Promise<FileInfo> {
-  try {
-    return JSON.parse(
-      await runOsmium(['fileinfo', '--extended', '--no-crc', '--json', filePath], signal),
-    ) as FileInfo;
-  } catch (error) {
-    if (!(error instanceof ExecaError)) throw error;
-    throw new OperatorError(`Cannot read ${filePath} (${String(error.stderr)}).`);
+/** Keeps the last tagged copy of an object: Overpass repeats referenced objects without tags. */
+async function* streamSortedUniqueObjects(
+  inputArgs: string[],
+  signal: AbortSignal,
+): AsyncGenerator<string> {
+  let pendingLine: string | undefined;
+  for await (const line of streamOsmiumLines(['sort', ...inputArgs, '-f', OPL_FORMAT], signal)) {
+    const [osmId, tagsField] = line.split(' ');
+    const isDuplicate = pendingLine?.startsWith(`${osmId} `);
+    if (pendingLine && !isDuplicate) yield pendingLine;
+    if (!isDuplicate || tagsField !== 'T') pendingLine = line;
   }
+  if (pendingLine) yield pendingLine;
+}
+
+function findDataDate({ header, data }: FileInfo): Date | undefined {
+  // Where objects have no timestamps, `first` is empty and `last` is in 1970.
+  const lastEditTime = data.timestamp?.first && data.timestamp.last;
+  const time = header.option.osmosis_replication_timestamp ?? lastEditTime;
+  return time ? new Date(time) : undefined;
 }

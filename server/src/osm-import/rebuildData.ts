@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 
-import { getExtractPath, getGraphDirectory } from './dataDirectory';
+import { OperatorError } from '../commands/runCommand';
+import { createDirectory, getExtractPath, getGraphDirectory, syncDirectory } from './dataDirectory';
 import type { ImportSession } from './importSession';
-import { loadLanes } from './lanes/loadLanes';
+import { loadLaneChains } from './lanes/loadLaneChains';
+import { loadLaneSegments } from './lanes/loadLaneSegments';
 import { mergeExtracts } from './mergeExtracts';
 import { loadPoints } from './points/loadPoints';
 import { buildRoutingGraph } from './routing-graph/buildRoutingGraph';
@@ -15,47 +16,59 @@ import type { MergedExtract } from './types';
  * Derives the lanes, the search index, the points and a new graph from the rows of `regions`.
  * `session.database` must be a transaction, so that they all become visible together.
  */
-export async function rebuildData(parentSession: ImportSession): Promise<void> {
+export async function rebuildData(session: ImportSession): Promise<void> {
   const failure = new AbortController();
-  const session = {
-    ...parentSession,
-    signal: AbortSignal.any([parentSession.signal, failure.signal]),
-  };
-  const { database, dataDirectory, signal } = session;
+  const signal = AbortSignal.any([session.signal, failure.signal]);
+  const taskSession = { ...session, signal };
 
+  const extractPaths = await listExtractPaths(session);
+  const extract = await runStage(session, 'Merging regions', () =>
+    mergeExtracts(taskSession, extractPaths),
+  );
+  if (extractPaths.length === 0) return loadTables(session, extract);
+
+  // The first failure stops the other task, and both end before the transaction does.
+  const tasks = [buildGraph(taskSession, extract), loadTables(taskSession, extract)];
+  await Promise.all(tasks.map((task) => task.catch((error: unknown) => failure.abort(error))));
+  signal.throwIfAborted();
+  await session.database
+    .insertInto('routingGraphs')
+    .values({ version: session.importId })
+    .execute();
+}
+
+/** Returns the stored extract of each region, the newest data first. */
+async function listExtractPaths({ database, dataDirectory }: ImportSession): Promise<string[]> {
   const regions = await database
     .selectFrom('regions')
-    .select('checksum')
+    .select(['name', 'importId'])
     .orderBy('dataDate', 'desc')
     .orderBy('importedAt', 'desc')
     .execute();
-  const extractPaths = regions.map(({ checksum }) => getExtractPath(dataDirectory, checksum));
-  const extract = await runStage(session, 'Merging regions', () =>
-    mergeExtracts(session, extractPaths),
-  );
-  if (regions.length === 0) return loadTables(session, extract);
 
-  // The first failure stops the other task, and both end before the transaction does.
-  const version = randomUUID();
-  const tasks = [buildGraph(session, extract, version), loadTables(session, extract)];
-  await Promise.all(tasks.map((task) => task.catch((error: unknown) => failure.abort(error))));
-  signal.throwIfAborted();
-  await database.insertInto('routingGraphs').values({ version }).execute();
+  const missingNames = regions
+    .filter(({ importId }) => !existsSync(getExtractPath(dataDirectory, importId)))
+    .map(({ name }) => `"${name}"`)
+    .join(' ');
+  if (missingNames) {
+    throw new OperatorError(
+      `${dataDirectory} lacks the stored extract of ${missingNames}. Correct DATA_DIRECTORY, or run: npm run region:remove -- ${missingNames}`,
+    );
+  }
+  return regions.map(({ importId }) => getExtractPath(dataDirectory, importId));
 }
 
-async function buildGraph(
-  session: ImportSession,
-  extract: MergedExtract,
-  version: string,
-): Promise<void> {
-  const graphDirectory = getGraphDirectory(session.dataDirectory, version);
-  await mkdir(graphDirectory);
+async function buildGraph(session: ImportSession, extract: MergedExtract): Promise<void> {
+  const graphDirectory = getGraphDirectory(session.dataDirectory, session.importId);
+  await createDirectory(graphDirectory);
   await runStage(session, 'Routing graph', () => buildRoutingGraph(extract, graphDirectory));
+  await syncDirectory(graphDirectory);
 }
 
 async function loadTables(session: ImportSession, extract: MergedExtract): Promise<void> {
   const context = { extract, database: session.database, copyRows: session.copyRows };
-  await runStage(session, 'Lanes', () => loadLanes(context));
+  await runStage(session, 'Lane segments', () => loadLaneSegments(context));
+  await runStage(session, 'Lane chains', () => loadLaneChains(context));
   await runStage(session, 'Search index', () => loadSearchIndex(context));
   // A point takes the name of the nearest street from the search index.
   await runStage(session, 'Points', () => loadPoints(context));

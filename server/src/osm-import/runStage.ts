@@ -1,17 +1,24 @@
 import type { ImportSession } from './importSession';
 
-/** Reports the start and the end of `stage`. A numeric result is reported as its row count. */
+const PROGRESS_INTERVAL_MS = 15_000;
+
+/** Runs `stage` and reports its progress. A numeric result is reported as its row count. */
 export async function runStage<Result>(
-  { reportProgress, signal }: Pick<ImportSession, 'reportProgress' | 'signal'>,
+  { reportProgress, signal }: ImportSession,
   title: string,
   stage: () => Promise<Result>,
 ): Promise<Result> {
   signal.throwIfAborted();
-  reportProgress(`${title}: started`);
   const startMs = performance.now();
-  const result = await stage();
-  const durationS = (performance.now() - startMs) / 1000;
-  const summary = typeof result === 'number' ? `${result.toLocaleString('en')} rows` : 'finished';
-  reportProgress(`${title}: ${summary} in ${durationS.toFixed(1)} s`);
+
+  function reportStatus(status: string): void {
+    const elapsedS = (performance.now() - startMs) / 1000;
+    reportProgress(`${title}: ${status} after ${elapsedS.toFixed(1)} s`);
+  }
+
+  reportProgress(`${title}: started`);
+  const timer = setInterval(() => reportStatus('still running'), PROGRESS_INTERVAL_MS);
+  const result = await stage().finally(() => clearInterval(timer));
+  reportStatus(typeof result === 'number' ? `${result.toLocaleString('en')} rows` : 'finished');
   return result;
 }

@@ -11,41 +11,54 @@ import type { MergedExtract, OsmTags } from './types';
 
 export type Workspace = Pick<MergedExtract, 'temporaryDirectory' | 'signal'>;
 
-// No command here follows references to nodes: for that, osmium allocates a bitmap over the whole
-// range of node ids, which takes over 1.5 GB even for one city.
-
 export function createTemporaryPath({ temporaryDirectory }: Workspace, extension: string): string {
   return path.join(temporaryDirectory, `${randomUUID()}.${extension}`);
 }
 
-/** Writes the objects that match one of osmium's `tagFilters` to a file, and returns its path. */
-export async function selectByTags(extract: MergedExtract, tagFilters: string[]): Promise<string> {
-  const outputPath = createTemporaryPath(extract, 'osm.pbf');
-  const args = ['tags-filter', '--omit-referenced', extract.locatedPath, ...tagFilters];
-  await runOsmium([...args, '-f', LOCATED_FORMAT, '-o', outputPath], extract.signal);
+/** Writes `lines` to a temporary file, and returns its path. */
+export async function writeLines(
+  workspace: Workspace,
+  extension: string,
+  lines: AsyncIterable<string> | Iterable<string>,
+): Promise<string> {
+  const outputPath = createTemporaryPath(workspace, extension);
+  await pipeline(async function* () {
+    for await (const line of lines) yield `${line}\n`;
+  }, createWriteStream(outputPath));
   return outputPath;
 }
 
-/** Writes the objects of `inputPath` with `osmIds` such as `w7` to a file, and returns its path. */
+/** Runs an osmium command into a temporary PBF file, and returns its path. */
+export async function writeOsmiumOutput(
+  workspace: Workspace,
+  args: string[],
+  format: string,
+): Promise<string> {
+  const outputPath = createTemporaryPath(workspace, 'osm.pbf');
+  await runOsmium([...args, '-f', format, '-o', outputPath], workspace.signal);
+  return outputPath;
+}
+
+/** Writes the objects that match one of osmium's `tagFilters` to a file, and returns its path. */
+export function selectByTags(extract: MergedExtract, tagFilters: string[]): Promise<string> {
+  // To follow references, osmium allocates a bitmap of all node ids: over 1.5 GB even for one city.
+  const args = ['tags-filter', '--omit-referenced', extract.locatedPath, ...tagFilters];
+  return writeOsmiumOutput(extract, args, LOCATED_FORMAT);
+}
+
+/** Writes the ways of `inputPath` with `wayIds` such as `w7` to a file, and returns its path. */
 export async function selectByIds(
   workspace: Workspace,
   inputPath: string,
-  osmIds: AsyncIterable<string>,
+  wayIds: AsyncIterable<string>,
 ): Promise<string> {
-  const idsPath = createTemporaryPath(workspace, 'txt');
-  await pipeline(async function* () {
-    // osmium rejects an empty list. No object has the id 0.
-    yield 'n0\n';
-    for await (const osmId of osmIds) yield `${osmId}\n`;
-  }, createWriteStream(idsPath));
-
-  const outputPath = createTemporaryPath(workspace, 'osm.pbf');
-  const args = ['getid', inputPath, '--id-file', idsPath, '-f', LOCATED_FORMAT, '-o', outputPath];
-  await runOsmium(args, workspace.signal).catch((error: unknown) => {
-    const isIdMissing = error instanceof ExecaError && error.exitCode === 1 && !error.stderr;
-    if (!isIdMissing) throw error;
-  });
-  return outputPath;
+  const idsPath = await writeLines(workspace, 'txt', wayIds);
+  // osmium rejects an empty list of ids, so it also gets `w0`, which no way has.
+  return writeOsmiumOutput(
+    workspace,
+    ['getid', inputPath, 'w0', '--id-file', idsPath],
+    LOCATED_FORMAT,
+  );
 }
 
 /** Yields the ids of the member ways of the relations in `inputPath` that `isIncluded` accepts. */
@@ -56,7 +69,8 @@ export async function* streamMemberWayIds(
 ): AsyncGenerator<string> {
   const args = ['cat', inputPath, '--object-type', 'relation', '-f', OPL_FORMAT];
   for await (const line of streamOsmiumLines(args, signal)) {
-    const { tags, wayIds } = parseRelation(line);
-    if (isIncluded(tags)) yield* wayIds;
+    const { tags, members } = parseRelation(line);
+    if (!isIncluded(tags)) continue;
+    yield* members.map(({ osmId }) => osmId).filter((osmId) => osmId.startsWith('w'));
   }
 }

@@ -20,11 +20,15 @@ export async function* streamWays(
   const routeWays = readWays(await selectByIds(extract, waysPath, routeWayIds), extract.signal);
 
   // `routeWays` is a subsequence of the ways, so membership needs no set of ids in memory.
-  let nextRouteWay = (await routeWays.next()).value;
-  for await (const { id, tags, nodes } of readWays(waysPath, extract.signal)) {
-    const isRouteMember = id === nextRouteWay?.id;
-    if (isRouteMember) nextRouteWay = (await routeWays.next()).value;
-    yield { id, tags, nodes, laneKind: classifyLane(tags, isRouteMember) };
+  try {
+    let nextRouteWay = (await routeWays.next()).value;
+    for await (const { id, tags, nodes } of readWays(waysPath, extract.signal)) {
+      const isRouteMember = id === nextRouteWay?.id;
+      if (isRouteMember) nextRouteWay = (await routeWays.next()).value;
+      yield { id, tags, nodes, laneKind: classifyLane(tags, isRouteMember) };
+    }
+  } finally {
+    await routeWays.return(undefined);
   }
 }
 

@@ -18,7 +18,7 @@ export interface MergedExtract {
 export type CopyRows = (
   table: string,
   columns: string[],
-  rows: AsyncIterable<unknown[]>,
+  rows: AsyncIterable<unknown[]> | unknown[][],
 ) => Promise<number>;
 
 /** The input of a database stage, which makes its tables match `extract`. */
@@ -32,7 +32,7 @@ export interface ImportContext {
 export interface ImportOptions {
   databaseUrl: string;
   dataDirectory: string;
-  /** Receives one line at the start and one at the end of each stage. */
+  /** Receives lines of text for the operator. */
   reportProgress?: (message: string) => void;
   signal?: AbortSignal;
 }

@@ -1,13 +1,18 @@
-import type { Position } from '@pedalane/core';
+import { convertToCoordinate, type Coordinate } from '@pedalane/core';
 import { sql } from 'kysely';
 
 import type { WayNode } from '../opl';
 import { replaceRows } from '../replaceRows';
 import { streamWays } from '../streamWays';
 import type { ImportContext, MergedExtract } from '../types';
+import { formatLineString } from './formatLineString';
 
 /** Makes the lane segments match the extract, and returns their count. */
-export async function loadLanes({ extract, database, copyRows }: ImportContext): Promise<number> {
+export async function loadLaneSegments({
+  extract,
+  database,
+  copyRows,
+}: ImportContext): Promise<number> {
   await sql`create temporary table staged_lanes (like lane_segments) on commit drop`.execute(
     database,
   );
@@ -25,20 +30,19 @@ export async function loadLanes({ extract, database, copyRows }: ImportContext):
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
   for await (const { id, tags, nodes, laneKind } of streamWays(extract, ['w/highway'])) {
     if (!laneKind) continue;
-    for (const [index, positions] of splitAtMissingNodes(nodes).entries()) {
+    for (const [index, coords] of splitAtMissingNodes(nodes).entries()) {
       const segmentId = index === 0 ? `w${id}` : `w${id}.${index}`;
-      const vertices = positions.map(({ lat, lng }) => `${lng} ${lat}`);
-      yield [segmentId, laneKind, tags.name, `SRID=4326;LINESTRING(${vertices.join()})`];
+      yield [segmentId, laneKind, tags.name, formatLineString(coords)];
     }
   }
 }
 
 /** A way that leaves the extract and returns must not be drawn straight across the gap. */
-function splitAtMissingNodes(nodes: WayNode[]): Position[][] {
-  const parts: Position[][] = [[]];
+function splitAtMissingNodes(nodes: WayNode[]): Coordinate[][] {
+  const parts: Coordinate[][] = [[]];
   for (const { position } of nodes) {
-    if (position) parts.at(-1)?.push(position);
+    if (position) parts.at(-1)?.push(convertToCoordinate(position));
     else parts.push([]);
   }
-  return parts.filter((positions) => positions.length >= 2);
+  return parts.filter((coords) => coords.length >= 2);
 }
