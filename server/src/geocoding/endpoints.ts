@@ -1,6 +1,27 @@
-import type { Server, ServerDependencies } from '../http/types';
+import {
+  geocodeQuerySchema,
+  geocodeResponseSchema,
+  reverseQuerySchema,
+  reverseResponseSchema,
+} from '@pedalane/core';
 
-export function registerGeocodingEndpoints(
-  _server: Server,
-  _dependencies: ServerDependencies,
-): void {}
+import type { Server, ServerDependencies } from '../http/types';
+import { describePosition } from './describePosition';
+import { searchPlaces } from './searchPlaces';
+
+export function registerGeocodingEndpoints(server: Server, { database }: ServerDependencies): void {
+  server.get(
+    '/geocode',
+    { schema: { querystring: geocodeQuerySchema, response: { 200: geocodeResponseSchema } } },
+    async ({ query: { q, lat, lng } }) => {
+      const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
+      return { results: await searchPlaces(database, q, position) };
+    },
+  );
+
+  server.get(
+    '/reverse',
+    { schema: { querystring: reverseQuerySchema, response: { 200: reverseResponseSchema } } },
+    async ({ query }) => ({ address: await describePosition(database, query) }),
+  );
+}

@@ -1,0 +1,82 @@
+import type { Point } from '@pedalane/core';
+import chunk from 'lodash/chunk.js';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+import { joinLabelParts } from '../labels';
+import { createPlaceRow, type PlaceRow } from './placeRow';
+
+const BATCH_POINT_COUNT = 2000;
+/** A point takes its town from the nearest street within this distance. */
+const MAX_STREET_DISTANCE_M = 2000;
+/** A business outranks its duplicate from OpenStreetMap. */
+const BUSINESS_IMPORTANCE = 0.4;
+/** Stations and racks are named after the street or landmark beside them, which ranks first. */
+const FACILITY_IMPORTANCE = 0.1;
+
+interface LocatedPoint extends Pick<Point, 'id' | 'category' | 'name' | 'address' | 'lat' | 'lng'> {
+  district: string | null;
+  town: string | null;
+  streetContext: string | null;
+}
+
+/**
+ * Updates the index entries of the points that changed since the last call. A trigger records the
+ * changes, because the entries depend on text rules that SQL does not have.
+ */
+export async function indexChangedPoints(database: Database): Promise<void> {
+  const change = await database.selectFrom('searchPointChanges').selectAll().limit(1).executeTakeFirst();
+  if (!change) return;
+
+  await database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext('pedalane point index'))`.execute(transaction);
+    const changes = await transaction.deleteFrom('searchPointChanges').returningAll().execute();
+    const pointIds = [...new Set(changes.map(({ pointId }) => pointId))];
+    for (const batch of chunk(pointIds, BATCH_POINT_COUNT)) await replaceEntries(transaction, batch);
+    await flushPendingTerms(transaction);
+  });
+}
+
+/** GIN collects new terms in an unsorted list, which every search would have to read. */
+export async function flushPendingTerms(database: Database): Promise<void> {
+  await sql`select gin_clean_pending_list('search_places_terms')`.execute(database);
+}
+
+async function replaceEntries(database: Database, pointIds: string[]): Promise<void> {
+  const { rows: points } = await sql<LocatedPoint>`
+    select points.id, category, points.name, address, points.lat, points.lng, district, town,
+      street.context as street_context
+    from points
+    left join lateral find_nearest_street(location, ${MAX_STREET_DISTANCE_M}) segment on true
+    left join search_places street on street.id = segment.street_id
+    where points.id = any(${pointIds}) and status = 'active' and points.name <> ''
+  `.execute(database);
+  const rows = points.map((point) => ({ id: point.id, ...createPointRow(point) }));
+
+  await sql`delete from search_places where id = any(${pointIds})`.execute(database);
+  await sql`
+    insert into search_places (
+      is_point, id, result_type, label, secondary_label, lat, lng, importance, spellings, context, terms
+    )
+    select true, * from json_to_recordset(${JSON.stringify(rows)}) as (
+      id text, "resultType" text, label text, "secondaryLabel" text, lat float, lng float,
+      importance real, spellings jsonb, context text, terms tsvector
+    )
+  `.execute(database);
+}
+
+function createPointRow(point: LocatedPoint): PlaceRow {
+  const { category, name, address, lat, lng } = point;
+  const isBusiness = category === 'store' || category === 'repair' || category === 'fuelAir';
+  return createPlaceRow({
+    resultType: category,
+    label: name,
+    secondaryLabel: joinLabelParts([address || point.district, point.town]),
+    lat,
+    lng,
+    alternativeNames: [],
+    contextNames: [address, point.streetContext ?? ''],
+    numbers: [],
+    importance: isBusiness ? BUSINESS_IMPORTANCE : FACILITY_IMPORTANCE,
+  });
+}

@@ -1,0 +1,49 @@
+import type { WordClass } from '../text/wordClasses';
+
+// Results are sorted by cost, lowest first. These weights share one scale with a place's importance.
+
+/** By how a query word matches a word of the name or of the context. */
+export const WORD_MATCH_COSTS = {
+  equal: 0,
+  synonym: 0.02,
+  /** The start of a word, at the end of the query. */
+  completion: 0,
+  /** The start of a word, before the end of the query. */
+  truncation: 0.7,
+  typo: 1.4,
+  completionWithTypo: 1.6,
+};
+
+/** For a query word that the place lacks. */
+export const UNKNOWN_WORD_COSTS: Record<WordClass, number> = {
+  proper: 3,
+  qualifier: 1.5,
+  streetType: 1.3,
+  particle: 0.3,
+};
+/** For the unknown words that end a query, together: they may be a state or a flat. */
+export const UNKNOWN_SUFFIX_COST = 1.9;
+export const UNKNOWN_HOUSE_NUMBER_COST = 2.2;
+export const UNKNOWN_POSTCODE_COST = 0.5;
+
+/** For a word of the name that the query lacks. */
+export const UNTYPED_WORD_COSTS: Record<WordClass, number> = {
+  proper: 0.1,
+  qualifier: 0.1,
+  streetType: 0.01,
+  particle: 0.01,
+};
+
+export const CONTEXT_WORD_COST = 0.2;
+export const WORD_ORDER_COST = 0.15;
+export const ALTERNATIVE_SPELLING_COST = 0.1;
+export const MISPLACED_SPACE_COST = 0.5;
+/** For "10" against the house "10a" or "8-12". */
+export const PARTIAL_HOUSE_NUMBER_COST = 0.9;
+
+/** When the query has every core word of the name, and again when it has every word. */
+export const WHOLE_NAME_BONUS = 0.45;
+export const ADDRESS_BONUS = 0.6;
+
+/** Multiplies ln(1 + distance in km). */
+export const DISTANCE_WEIGHT = 0.25;

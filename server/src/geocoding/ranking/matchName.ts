@@ -1,0 +1,119 @@
+import minBy from 'lodash/minBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+import type { QueryWord } from '../parseQuery';
+import { classifyWord, selectCoreWords } from '../text/wordClasses';
+import { isNumber } from '../text/words';
+import {
+  UNKNOWN_HOUSE_NUMBER_COST,
+  UNKNOWN_POSTCODE_COST,
+  UNKNOWN_SUFFIX_COST,
+  UNKNOWN_WORD_COSTS,
+  UNTYPED_WORD_COSTS,
+  WHOLE_NAME_BONUS,
+  WORD_ORDER_COST,
+} from './costs';
+import { matchWord, type WordMatch } from './matchWord';
+
+export interface NameMatch {
+  /** Does not grow while the rider types more of the name. */
+  textCost: number;
+  wholeNameBonus: number;
+}
+
+export interface NameQuery {
+  /** The words of the query, without those of a matched house number. */
+  words: QueryWord[];
+  hasHouseNumber: boolean;
+  /** Returns the cost of reading `word` as the place's context, or Infinity. */
+  getContextCost: (word: QueryWord) => number;
+}
+
+interface IndexedMatch extends WordMatch {
+  index: number;
+}
+
+/** Reads each query word as a word of the name, as context or as unknown, whichever costs least. */
+export function matchName(query: NameQuery, nameWords: string[]): NameMatch | undefined {
+  const matches: IndexedMatch[] = [];
+  const innerUnknownWords: QueryWord[] = [];
+  const trailingUnknownWords: QueryWord[] = [];
+  let contextCost = 0;
+
+  for (const word of query.words) {
+    const match = findBestMatch(word, nameWords, matches);
+    const wordContextCost = match?.cost === 0 ? Infinity : query.getContextCost(word);
+    const unknownCost = UNKNOWN_WORD_COSTS[word.wordClass];
+    if (match && match.cost <= Math.min(wordContextCost, unknownCost)) {
+      matches.push(match);
+      innerUnknownWords.push(...trailingUnknownWords.splice(0));
+    } else if (wordContextCost <= unknownCost) contextCost += wordContextCost;
+    else trailingUnknownWords.push(word);
+  }
+  if (matches.length === 0) return undefined;
+
+  const coreWords = selectCoreWords(nameWords);
+  const untypedWords = omitMatchedWords(nameWords, matches);
+  const incompleteWords = omitMatchedWords(
+    nameWords,
+    matches.filter((match) => match.isWhole),
+  );
+  const hasCoreWord = matches.some(({ index }) => coreWords.includes(nameWords[index] ?? ''));
+  const hasWholeCore = !incompleteWords.some((word) => coreWords.includes(word));
+  const hasUnknownName = [...innerUnknownWords, ...trailingUnknownWords].some(isProperName);
+  if (!hasCoreWord && matches.length < query.words.length) return undefined;
+  if (hasUnknownName && !hasWholeCore) return undefined;
+
+  const hasWholeName = hasWholeCore && incompleteWords.every(isParticle);
+  return {
+    textCost:
+      sumBy(matches, 'cost') +
+      contextCost +
+      computeUnknownCost(innerUnknownWords, trailingUnknownWords, query.hasHouseNumber) +
+      sumBy(untypedWords, (word) => UNTYPED_WORD_COSTS[classifyWord(word)]),
+    wholeNameBonus: WHOLE_NAME_BONUS * (Number(hasWholeCore) + Number(hasWholeName)),
+  };
+}
+
+function findBestMatch(
+  queryWord: QueryWord,
+  nameWords: string[],
+  previousMatches: IndexedMatch[],
+): IndexedMatch | undefined {
+  const nextIndex = (previousMatches.at(-1)?.index ?? -1) + 1;
+  const matches = nameWords.flatMap((nameWord, index) => {
+    const match = matchWord(queryWord, nameWord);
+    if (!match || previousMatches.some((previous) => previous.index === index)) return [];
+    const skippedWords = nameWords.slice(nextIndex, index);
+    const isInOrder = index >= nextIndex && !skippedWords.map(classifyWord).includes('proper');
+    return { index, isWhole: match.isWhole, cost: match.cost + (isInOrder ? 0 : WORD_ORDER_COST) };
+  });
+  return minBy(matches, 'cost');
+}
+
+function omitMatchedWords(nameWords: string[], matches: IndexedMatch[]): string[] {
+  return nameWords.filter((_word, index) => !matches.some((match) => match.index === index));
+}
+
+function computeUnknownCost(
+  innerWords: QueryWord[],
+  trailingWords: QueryWord[],
+  hasHouseNumber: boolean,
+): number {
+  const wordCost = sumWordCosts(innerWords) + Math.min(sumWordCosts(trailingWords), UNKNOWN_SUFFIX_COST);
+  const hasNumber = [...innerWords, ...trailingWords].some(({ text }) => isNumber(text));
+  if (!hasNumber) return wordCost;
+  return wordCost + (hasHouseNumber ? UNKNOWN_POSTCODE_COST : UNKNOWN_HOUSE_NUMBER_COST);
+}
+
+function sumWordCosts(words: QueryWord[]): number {
+  return sumBy(words, (word) => (isNumber(word.text) ? 0 : UNKNOWN_WORD_COSTS[word.wordClass]));
+}
+
+function isProperName({ text, wordClass }: QueryWord): boolean {
+  return wordClass === 'proper' && !isNumber(text);
+}
+
+function isParticle(word: string): boolean {
+  return classifyWord(word) === 'particle';
+}

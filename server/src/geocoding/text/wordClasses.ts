@@ -1,0 +1,76 @@
+import {
+  ABBREVIATED_NOUNS,
+  ARTICLES,
+  COMPOUND_SUFFIXES,
+  NUMBER_AFFIXES,
+  QUALIFIERS,
+  STREET_TYPES,
+} from './vocabulary';
+import { romanizeText, splitWords } from './words';
+
+/** From the class that identifies a name most to the one that identifies it least. */
+const WORD_CLASSES = ['proper', 'particle', 'qualifier', 'streetType'] as const;
+export type WordClass = (typeof WORD_CLASSES)[number];
+
+const streetTypes = new Set(parseGroups(STREET_TYPES).flat());
+const qualifiers = new Set(parseGroups(QUALIFIERS).flat());
+const articles = new Set(parseGroups(ARTICLES).flat());
+const numberAffixes = new Set(parseGroups(NUMBER_AFFIXES).flat());
+const compoundSuffixes = splitWords(COMPOUND_SUFFIXES);
+const compoundPattern = new RegExp(`^(.{2,}?)(${compoundSuffixes.join('|')})$`);
+
+const fullFormsByWord = new Map<string, string[]>();
+for (const group of [STREET_TYPES, QUALIFIERS, NUMBER_AFFIXES, ABBREVIATED_NOUNS].flatMap(
+  parseGroups,
+)) {
+  for (const word of group) fullFormsByWord.set(word, [...getFullForms(word), ...group.slice(0, 1)]);
+}
+
+function parseGroups(list: string): string[][] {
+  return list.split(',').map((group) => [...new Set(splitWords(`${group} ${romanizeText(group)}`))]);
+}
+
+export function classifyWord(word: string): WordClass {
+  if (isInitial(word) || articles.has(word)) return 'particle';
+  if (streetTypes.has(word)) return 'streetType';
+  if (qualifiers.has(word)) return 'qualifier';
+  return numberAffixes.has(word) ? 'particle' : 'proper';
+}
+
+function isInitial(word: string): boolean {
+  return /^\p{Ll}$/u.test(word);
+}
+
+/** Returns what `word` may stand for: "street" and "saint" for "st", "street" for "street". */
+export function getFullForms(word: string): string[] {
+  return fullFormsByWord.get(word) ?? [];
+}
+
+export function areSynonyms(left: string, right: string): boolean {
+  return getFullForms(left).some((fullForm) => getFullForms(right).includes(fullForm));
+}
+
+/** Splits "romerstrasse" into "romer" and "strasse". Any other word is returned alone. */
+export function splitCompound(word: string): string[] {
+  return compoundPattern.exec(word)?.slice(1) ?? [word];
+}
+
+export function isCompoundSuffix(word: string): boolean {
+  return compoundSuffixes.includes(word);
+}
+
+/** Returns the words that identify a name: "mallorca" in "Carrer de Mallorca", "k" in "K St NW". */
+export function selectCoreWords(words: string[]): string[] {
+  const wordClasses = words.map(classifyWord);
+  const coreClass = WORD_CLASSES.find((wordClass) => wordClasses.includes(wordClass));
+  return words.filter((_word, index) => wordClasses[index] === coreClass);
+}
+
+/** Returns one key for the variants of a name, such as "Av. Meer" and "Avinguda de Meer". */
+export function createNameKey(name: string): string {
+  const words = splitWords(name.replace(/\b[dl]['’]/gi, '')).flatMap(splitCompound);
+  const keyWords = words.filter((word) => !articles.has(word));
+  return (keyWords.length > 0 ? keyWords : words)
+    .map((word) => (isInitial(word) ? word : (getFullForms(word)[0] ?? word)))
+    .join('');
+}
