@@ -3,8 +3,10 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
 import type { Bounds } from './inspectFile';
+import { parseWayNodes } from './opl';
 import type { PreparedExtract } from './prepareExtract';
-import { streamWays } from './streamWays';
+import { selectByTags } from './selectObjects';
+import { streamWayLines } from './streamWays';
 import type { ImportContext, MergedExtract } from './types';
 
 const CELL_SIZE_DEG = 0.01;
@@ -85,9 +87,10 @@ function selectEnvelope(bounds: Bounds): RawBuilder<string> {
 }
 
 async function* streamWayCells(extract: MergedExtract): AsyncGenerator<number[]> {
-  for await (const { nodes } of streamWays(extract, ['w/highway'])) {
+  const roadsPath = await selectByTags(extract, ['w/highway']);
+  for await (const line of streamWayLines(roadsPath, extract.signal)) {
     const cells: { x: number; y: number; nodeCount: number }[] = [];
-    for (const { position } of nodes) {
+    for (const { position } of parseWayNodes(line)) {
       if (!position) continue;
       const x = Math.round(position.lng / CELL_SIZE_DEG);
       const y = Math.round(position.lat / CELL_SIZE_DEG);

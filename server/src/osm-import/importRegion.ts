@@ -17,7 +17,7 @@ import { prepareExtract, type PreparedExtract } from './prepareExtract';
 import { rebuildData } from './rebuildData';
 import { getDefaultRegionName, normalizeRegionName } from './regionName';
 import { runStage } from './runStage';
-import type { ImportOptions } from './types';
+import type { ImportContext, ImportOptions } from './types';
 
 const MIN_RETAINED_FRACTION = 0.5;
 
@@ -32,7 +32,7 @@ interface RegionImportOptions extends ImportOptions {
 interface NewRegion extends PreparedExtract {
   name: string;
   filePath: string;
-  extractPath: string;
+  importId: string;
 }
 
 /** Adds or refreshes one region. It commits everything or nothing. */
@@ -43,18 +43,22 @@ export async function importRegion(options: RegionImportOptions): Promise<void> 
   await runImportSession(options, async (session) => {
     const extractPath = getExtractPath(session.dataDirectory, session.importId);
     await createDirectory(path.dirname(extractPath));
-    const extract = await runStage(session, 'Reading the file', () =>
+    const preparedExtract = await runStage(session, 'Reading the file', () =>
       prepareExtract(session, filePath, extractPath),
     );
-    const region = { ...extract, name, filePath, extractPath };
+    const region = { ...preparedExtract, name, filePath, importId: session.importId };
     if (!options.force && (await isUpToDate(session, region))) {
       session.reportProgress(`Region "${name}" is up to date. Nothing changed.`);
       return;
     }
 
+    const extract = await runStage(session, 'Locating ways', () =>
+      mergeExtracts(session, [extractPath]),
+    );
     await session.database.transaction().execute(async (database) => {
-      await runStage(session, 'Coverage', () => saveRegion({ ...session, database }, region));
-      await rebuildData({ ...session, database });
+      const context = { extract, database, copyRows: session.copyRows };
+      await runStage(session, 'Coverage', () => saveRegion(context, region));
+      await rebuildData({ ...session, database }, extract);
     });
     session.reportProgress(`Imported region "${name}". Restart the server to use the new graph.`);
   });
@@ -78,12 +82,11 @@ async function isUpToDate(
   );
 }
 
-async function saveRegion(session: ImportSession, region: NewRegion): Promise<void> {
-  const { database, copyRows, importId } = session;
-  const { name, filePath, checksum, dataDate } = region;
+async function saveRegion(context: ImportContext, region: NewRegion): Promise<void> {
+  const { database } = context;
+  const { name, filePath, importId, checksum, dataDate } = region;
 
-  const extract = await mergeExtracts(session, [region.extractPath]);
-  const cellCount = await stageCells({ extract, database, copyRows });
+  const cellCount = await stageCells(context);
   if (cellCount === 0) throw createNoRoadsError(filePath);
 
   const retainedFraction = await computeRetainedFraction(database, name);

@@ -6,7 +6,8 @@ import { inspectFile, type Bounds, type FileInfo } from './inspectFile';
 import { OPL_FORMAT, runOsmium, streamOsmiumLines } from './osmium';
 import { writeLines, type Workspace } from './selectObjects';
 
-const STORED_FORMAT = 'pbf,add_metadata=false,pbf_compression_level=1';
+/** Every later import reads this file again, and LZ4 is several times as fast as zlib. */
+const STORED_FORMAT = 'pbf,add_metadata=false,pbf_compression=lz4';
 
 export interface PreparedExtract {
   checksum: string;

@@ -15,20 +15,25 @@ import type { MergedExtract } from './types';
 /**
  * Derives the lanes, the search index, the points and a new graph from the rows of `regions`.
  * `session.database` must be a transaction, so that they all become visible together.
+ * `regionExtract` is the data of one of the regions, which saves the merge if there is no other.
  */
-export async function rebuildData(session: ImportSession): Promise<void> {
-  const failure = new AbortController();
-  const signal = AbortSignal.any([session.signal, failure.signal]);
-  const taskSession = { ...session, signal };
-
+export async function rebuildData(
+  session: ImportSession,
+  regionExtract?: MergedExtract,
+): Promise<void> {
   const extractPaths = await listExtractPaths(session);
-  const extract = await runStage(session, 'Merging regions', () =>
-    mergeExtracts(taskSession, extractPaths),
-  );
+  const extract =
+    regionExtract && extractPaths.length === 1
+      ? regionExtract
+      : await runStage(session, 'Merging regions', () => mergeExtracts(session, extractPaths));
   if (extractPaths.length === 0) return loadTables(session, extract);
 
   // The first failure stops the other task, and both end before the transaction does.
-  const tasks = [buildGraph(taskSession, extract), loadTables(taskSession, extract)];
+  const failure = new AbortController();
+  const signal = AbortSignal.any([session.signal, failure.signal]);
+  const tasks = [buildGraph, loadTables].map((runTask) =>
+    runTask({ ...session, signal }, { ...extract, signal }),
+  );
   await Promise.all(tasks.map((task) => task.catch((error: unknown) => failure.abort(error))));
   signal.throwIfAborted();
   await session.database

@@ -17,23 +17,27 @@ export async function* streamWays(
 ): AsyncGenerator<OsmWay> {
   const waysPath = await selectByTags(extract, [...tagFilters, 'r/route=bicycle']);
   const routeWayIds = streamMemberWayIds(extract, waysPath, isSignedRoute);
-  const routeWays = readWays(await selectByIds(extract, waysPath, routeWayIds), extract.signal);
+  const routeWaysPath = await selectByIds(extract, waysPath, routeWayIds);
 
-  // `routeWays` is a subsequence of the ways, so membership needs no set of ids in memory.
+  // `routeLines` is a subsequence of the ways' lines, so membership needs no set of ids in memory.
+  const routeLines = streamWayLines(routeWaysPath, extract.signal);
   try {
-    let nextRouteWay = (await routeWays.next()).value;
-    for await (const { id, tags, nodes } of readWays(waysPath, extract.signal)) {
-      const isRouteMember = id === nextRouteWay?.id;
-      if (isRouteMember) nextRouteWay = (await routeWays.next()).value;
+    let nextRouteLine = (await routeLines.next()).value;
+    for await (const line of streamWayLines(waysPath, extract.signal)) {
+      const isRouteMember = line === nextRouteLine;
+      if (isRouteMember) nextRouteLine = (await routeLines.next()).value;
+      const { id, tags, nodes } = parseWay(line);
       yield { id, tags, nodes, laneKind: classifyLane(tags, isRouteMember) };
     }
   } finally {
-    await routeWays.return(undefined);
+    await routeLines.return(undefined);
   }
 }
 
-async function* readWays(filePath: string, signal: AbortSignal): AsyncGenerator<OplWay, undefined> {
+export function streamWayLines(
+  filePath: string,
+  signal: AbortSignal,
+): AsyncGenerator<string, undefined> {
   const format = `${OPL_FORMAT},locations_on_ways=true`;
-  const args = ['cat', filePath, '--object-type', 'way', '-f', format];
-  for await (const line of streamOsmiumLines(args, signal)) yield parseWay(line);
+  return streamOsmiumLines(['cat', filePath, '--object-type', 'way', '-f', format], signal);
 }
