@@ -1,9 +1,11 @@
-import { positionSchema, routeOptionSchema } from '@pedalane/core';
+import { routeOptionSchema } from '@pedalane/core';
 import { z } from 'zod';
+
+import { placeSchema } from '@/lib/planner/place';
 
 export const ridePlanSchema = z.object({
   option: routeOptionSchema,
-  destination: positionSchema.extend({ label: z.string() }),
+  destination: placeSchema,
   /** Distance along `option` at which an interrupted ride resumes. */
   progressM: z.number().optional(),
 });
