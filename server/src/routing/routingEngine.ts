@@ -1,4 +1,58 @@
+import { access } from 'node:fs/promises';
+
+import type { Position } from '@pedalane/core';
+import pLimit from 'p-limit';
+
+import type { Path } from './types';
+import { createActor } from './valhallaActor';
+import { createValhallaConfig } from './valhallaConfig';
+import { createLocation, createRouteRequest, type PathQuery } from './valhallaRequest';
+import { parsePaths, type ValhallaRouteResponse } from './valhallaResponse';
+
+/** Searches share libuv's thread pool with compression and DNS, which need one thread left free. */
+const SEARCH_THREAD_COUNT = Math.max(1, Number(process.env.UV_THREADPOOL_SIZE ?? 4) - 1);
+
+/** Unconnected regions, no edge near a location, and no path. */
+const NO_PATH_ERROR_CODES: unknown[] = [170, 171, 442];
+
 export interface RoutingEngine {
   /** The version of the graph that this process loaded at start-up. */
   graphVersion: string;
+  /** Rejects if the graph is not usable. */
+  checkGraph: () => Promise<void>;
+  /** Returns the cheapest path and its alternates, or an empty array if there is no path. */
+  findPaths: (query: PathQuery) => Promise<Path[]>;
+  /** Tells whether a rideable way is within `MAX_SNAP_DISTANCE_M` of `position`. */
+  isNearNetwork: (position: Position) => Promise<boolean>;
+}
+
+/** Call once a process: the binding never frees an actor's tile cache. */
+export function openRoutingEngine(graph: { version: string; directory: string }): RoutingEngine {
+  const actor = createActor(createValhallaConfig(graph.directory));
+  const limitConcurrency = pLimit(SEARCH_THREAD_COUNT);
+
+  return {
+    graphVersion: graph.version,
+
+    async checkGraph() {
+      await access(graph.directory);
+      await actor.status({});
+    },
+
+    async findPaths(query) {
+      try {
+        const response = await limitConcurrency(() => actor.route(createRouteRequest(query)));
+        return parsePaths(response as ValhallaRouteResponse);
+      } catch (error) {
+        if (NO_PATH_ERROR_CODES.includes((error as { code?: unknown }).code)) return [];
+        throw error;
+      }
+    },
+
+    async isNearNetwork(position) {
+      const request = { locations: [createLocation(position)], costing: 'bicycle' };
+      const response = await limitConcurrency(() => actor.locate(request));
+      return (response as { edges: object[] | null }[]).some(({ edges }) => edges?.length);
+    },
+  };
 }

@@ -1,0 +1,102 @@
+import type { TravelMode } from '../../routing/types';
+import type { OsmTags } from '../types';
+
+export type TravelDirection = 'forward' | 'backward' | 'both';
+
+const MAIN_ROADS = ['trunk', 'primary', 'secondary', 'tertiary'];
+const STREETS = new Set([
+  ...MAIN_ROADS.flatMap((highway) => [highway, `${highway}_link`]),
+  ...['unclassified', 'residential', 'living_street', 'road'],
+]);
+const RIDEABLE_BY_DEFAULT = new Set([...STREETS, 'service', 'track', 'path', 'cycleway']);
+const RIDEABLE_WITH_PERMISSION = new Set([
+  ...['footway', 'pedestrian', 'bridleway', 'busway', 'corridor', 'platform'],
+  ...['motorway', 'motorway_link'],
+]);
+const PERMISSIONS = new Set(['yes', 'designated', 'official', 'permissive', 'destination']);
+const PROHIBITIONS = new Set([
+  ...['no', 'private', 'permit', 'use_sidepath', 'military', 'emergency', 'residents'],
+  ...['customers', 'delivery', 'agricultural', 'forestry', 'bus', 'psv'],
+]);
+const IMPASSABLE_BARRIERS = new Set([
+  ...['fence', 'wall', 'hedge', 'debris'],
+  ...['stile', 'turnstile', 'full-height_turnstile', 'kissing_gate'],
+]);
+
+export function isStreet(tags: OsmTags): boolean {
+  return STREETS.has(tags.highway ?? '');
+}
+
+/** Returns how a cyclist may use a way, or undefined if the way is closed to bicycles. */
+export function getTravelMode(tags: OsmTags): TravelMode | undefined {
+  const { highway = '', bicycle } = tags;
+  if (isProhibited(tags) || tags.smoothness === 'impassable') return undefined;
+  if (tags.route === 'ferry') return 'ferry';
+  if (highway === 'steps') return isWalkable(tags) ? 'stairs' : undefined;
+  if (!RIDEABLE_BY_DEFAULT.has(highway) && !RIDEABLE_WITH_PERMISSION.has(highway)) return undefined;
+  if (bicycle === 'dismount') return 'dismount';
+  if (hasValueIn(bicycle, PERMISSIONS)) return 'ride';
+
+  const isMountainTrail = tags.sac_scale !== undefined && tags.sac_scale.includes('_hiking');
+  if (tags.motorroad === 'yes' || isMountainTrail) return undefined;
+  if (RIDEABLE_BY_DEFAULT.has(highway)) return 'ride';
+  return undefined;
+}
+
+/** Returns the directions in which a way may be ridden, or undefined if there is none. */
+export function getTravelDirection(tags: OsmTags): TravelDirection | undefined {
+  const direction = getSignedDirection(tags);
+  const isForwardOpen = isDirectionOpen(tags, 'forward', direction !== 'backward');
+  const isBackwardOpen = isDirectionOpen(tags, 'backward', direction !== 'forward');
+  if (isForwardOpen) return isBackwardOpen ? 'both' : 'forward';
+  return isBackwardOpen ? 'backward' : undefined;
+}
+
+export function isBlockedNode(tags: OsmTags): boolean {
+  if (tags.barrier === undefined || tags.barrier === 'kerb') return false;
+  if (tags.bicycle === 'dismount' || hasValueIn(tags.bicycle, PERMISSIONS)) return false;
+  return isProhibited(tags) || tags.locked === 'yes' || IMPASSABLE_BARRIERS.has(tags.barrier);
+}
+
+/** The most specific access key decides. */
+function isProhibited(tags: OsmTags): boolean {
+  const access = tags.bicycle ?? tags.vehicle ?? tags.access;
+  return hasValueIn(access, PROHIBITIONS) && !hasValueIn(access, PERMISSIONS);
+}
+
+function isWalkable(tags: OsmTags): boolean {
+  const isIndoors = [tags.indoor, tags.conveying].some((value) => value && value !== 'no');
+  return !isIndoors && !hasValueIn(tags.foot, PROHIBITIONS);
+}
+
+function getSignedDirection(tags: OsmTags): TravelDirection {
+  const isOnewayImplied = isRoundabout(tags) || tags.highway === 'motorway';
+  const generalOneway = tags.oneway ?? (isOnewayImplied ? 'yes' : 'no');
+  const oneway = tags['oneway:bicycle'] ?? (hasContraflowLane(tags) ? 'no' : generalOneway);
+  if (oneway === '-1') return 'backward';
+  return ['yes', 'true', '1'].includes(oneway) ? 'forward' : 'both';
+}
+
+export function isRoundabout(tags: OsmTags): boolean {
+  return tags.junction === 'roundabout' || tags.junction === 'circular';
+}
+
+function hasContraflowLane(tags: OsmTags): boolean {
+  const contraflowValues = ['no', tags.oneway === '-1' ? 'yes' : '-1'];
+  return ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'].some((key) => {
+    const value = tags[key] ?? 'no';
+    const isOnThisWay = value !== 'no' && value !== 'separate';
+    const isContraflow = contraflowValues.includes(tags[`${key}:oneway`] ?? '');
+    return value.startsWith('opposite') || (isOnThisWay && isContraflow);
+  });
+}
+
+function isDirectionOpen(tags: OsmTags, direction: string, isOpenByDefault: boolean): boolean {
+  const bicycle = tags[`bicycle:${direction}`];
+  if (hasValueIn(bicycle, PERMISSIONS)) return true;
+  return isOpenByDefault && !hasValueIn(bicycle ?? tags[`vehicle:${direction}`], PROHIBITIONS);
+}
+
+function hasValueIn(tagValue: string | undefined, values: Set<string>): boolean {
+  return tagValue?.split(';').some((value) => values.has(value.trim())) ?? false;
+}

@@ -1,0 +1,17 @@
+import { encodePolyline, routeWarningSchema, type RouteOption } from '@pedalane/core';
+
+import type { ProfilePath } from './pathSelection';
+import { createSteps } from './steps/createSteps';
+
+export function createRouteOption({ routingProfile, path }: ProfilePath): RouteOption {
+  return {
+    distanceM: Math.round(path.line.lengthM),
+    durationS: Math.round(path.durationS),
+    polyline: encodePolyline(path.coords),
+    steps: createSteps(path),
+    routingProfile,
+    routeWarnings: routeWarningSchema.options.filter((warning) =>
+      path.sections.some(({ travelMode }) => travelMode === warning),
+    ),
+  };
+}

@@ -1,0 +1,99 @@
+import type { Position, RouteStep } from '@pedalane/core';
+import upperFirst from 'lodash/upperFirst.js';
+
+import { findDrivingSide } from '../drivingSide';
+import type { PathSection } from '../types';
+import { isGenericName } from '../wayNames';
+import { MIN_TURN_ANGLE_DEG, type Maneuver } from './maneuvers';
+
+export type Instruction = Pick<RouteStep, 'text' | 'maneuverType'>;
+
+const COMPASS_DIRECTIONS = [
+  ...['north', 'northeast', 'east', 'southeast'],
+  ...['south', 'southwest', 'west', 'northwest'],
+];
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+const TURN_PHRASES = {
+  straight: 'Continue',
+  slightLeft: 'Bear left',
+  left: 'Turn left',
+  sharpLeft: 'Turn sharp left',
+  slightRight: 'Bear right',
+  right: 'Turn right',
+  sharpRight: 'Turn sharp right',
+  uTurn: 'Make a U-turn',
+};
+
+export const ARRIVAL: Instruction = { text: 'Arrive at your destination', maneuverType: 'arrive' };
+
+export function describeDeparture(
+  { name, travelMode }: PathSection,
+  bearingDeg: number,
+): Instruction {
+  const direction = COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
+  const texts = {
+    ride: `Head ${direction} on ${name}`,
+    dismount: `Walk your bike ${direction} along ${name}`,
+    stairs: 'Take the stairs',
+    ferry: 'Take the ferry',
+  };
+  return { text: texts[travelMode], maneuverType: 'depart' };
+}
+
+export function describeManeuver(maneuver: Maneuver, position: Position): Instruction {
+  const { from, to, roundaboutExitNumber } = maneuver;
+  if (roundaboutExitNumber) {
+    const isClockwise = findDrivingSide(position) === 'left';
+    return {
+      text: `At the roundabout, take the ${formatOrdinal(roundaboutExitNumber)} exit onto ${to.name}`,
+      maneuverType: isClockwise ? 'roundaboutClockwise' : 'roundaboutCounterclockwise',
+    };
+  }
+
+  const turn = describeTurn(maneuver);
+  if (from.travelMode !== to.travelMode) return describeModeChange(to, turn);
+  const isSameStreet =
+    from.name === to.name && !isGenericName(to.name) && turn.maneuverType !== 'straight';
+  return { ...turn, text: `${turn.text} ${isSameStreet ? 'to stay on' : 'onto'} ${to.name}` };
+}
+
+function describeModeChange({ name, travelMode }: PathSection, turn: Instruction): Instruction {
+  const prefixTurn = (action: string): string =>
+    turn.maneuverType === 'straight' ? upperFirst(action) : `${turn.text} and ${action}`;
+  switch (travelMode) {
+    case 'ferry':
+      return { text: name ? `Take the ferry (${name})` : 'Take the ferry', maneuverType: 'ferry' };
+    case 'stairs':
+      return { text: prefixTurn('take the stairs'), maneuverType: 'stairs' };
+    case 'dismount':
+      return { ...turn, text: prefixTurn(`walk your bike along ${name}`) };
+    case 'ride':
+      return { ...turn, text: prefixTurn(`ride on along ${name}`) };
+  }
+}
+
+function describeTurn({ turnAngleDeg, to: { forkSide } }: Maneuver): Instruction {
+  const maneuverType = classifyTurn(turnAngleDeg);
+  if (maneuverType === 'straight' && forkSide) {
+    return {
+      text: `Keep ${forkSide}`,
+      maneuverType: forkSide === 'left' ? 'slightLeft' : 'slightRight',
+    };
+  }
+  return { text: TURN_PHRASES[maneuverType], maneuverType };
+}
+
+function classifyTurn(turnAngleDeg: number): keyof typeof TURN_PHRASES {
+  const magnitudeDeg = Math.abs(turnAngleDeg);
+  const isLeft = turnAngleDeg < 0;
+  if (magnitudeDeg < MIN_TURN_ANGLE_DEG) return 'straight';
+  if (magnitudeDeg < 55) return isLeft ? 'slightLeft' : 'slightRight';
+  if (magnitudeDeg < 130) return isLeft ? 'left' : 'right';
+  if (magnitudeDeg < 165) return isLeft ? 'sharpLeft' : 'sharpRight';
+  return 'uTurn';
+}
+
+function formatOrdinal(value: number): string {
+  return `${value}${ORDINAL_SUFFIXES[ORDINAL_RULES.select(value)]}`;
+}

@@ -1,0 +1,76 @@
+import { decodePolyline, measureLine, type Coordinate, type MeasuredLine } from '@pedalane/core';
+
+import type { Path, PathSection, TravelMode } from './types';
+
+interface ValhallaManeuver {
+  type: number;
+  begin_shape_index: number;
+  travel_mode: 'bicycle' | 'pedestrian';
+  street_names?: string[];
+  roundabout_exit_count?: number;
+  ferry?: boolean;
+}
+
+interface ValhallaRoute {
+  trip: {
+    legs: [{ shape: string; maneuvers: ValhallaManeuver[] }];
+    summary: { time: number; cost: number };
+  };
+}
+
+export interface ValhallaRouteResponse extends ValhallaRoute {
+  alternates?: ValhallaRoute[];
+}
+
+const SHAPE_PRECISION = 6;
+const POLYLINE_UNITS_PER_DEGREE = 1e5;
+
+// Values of Maneuver.Type in Valhalla's directions.proto.
+const STAIRS_MANEUVER_TYPE = 40;
+const FORK_SIDES_BY_MANEUVER_TYPE: Record<number, PathSection['forkSide']> = {
+  23: 'right',
+  24: 'left',
+};
+
+export function parsePaths(response: ValhallaRouteResponse): Path[] {
+  return [response, ...(response.alternates ?? [])].map(parsePath);
+}
+
+function parsePath({ trip }: ValhallaRoute): Path {
+  const [{ shape, maneuvers }] = trip.legs;
+  const coords = decodePolyline(shape, SHAPE_PRECISION).map(roundCoordinate);
+  const line = measureLine(coords);
+  const vertexDistancesM = measureVertices(coords, line);
+  // The last manoeuvre is the arrival.
+  const sections = maneuvers.slice(0, -1).map((maneuver) => ({
+    startM: vertexDistancesM[maneuver.begin_shape_index] ?? line.lengthM,
+    name: maneuver.street_names?.[0] ?? '',
+    travelMode: getTravelMode(maneuver),
+    forkSide: FORK_SIDES_BY_MANEUVER_TYPE[maneuver.type],
+    roundaboutExitNumber: maneuver.roundabout_exit_count,
+  }));
+  return { coords, line, sections, durationS: trip.summary.time, cost: trip.summary.cost };
+}
+
+function roundCoordinate([lat, lng]: Coordinate): Coordinate {
+  return [
+    Math.round(lat * POLYLINE_UNITS_PER_DEGREE) / POLYLINE_UNITS_PER_DEGREE,
+    Math.round(lng * POLYLINE_UNITS_PER_DEGREE) / POLYLINE_UNITS_PER_DEGREE,
+  ];
+}
+
+/** Returns the distance of each vertex along `line`, which has no edge for a repeated vertex. */
+function measureVertices(coords: Coordinate[], line: MeasuredLine): number[] {
+  let edgeIndex = 0;
+  return coords.map(([lat, lng]) => {
+    const end = line.edges[edgeIndex]?.end;
+    if (end?.lat === lat && end.lng === lng) edgeIndex += 1;
+    return line.edges[edgeIndex]?.startDistanceM ?? line.lengthM;
+  });
+}
+
+function getTravelMode({ type, ferry, travel_mode }: ValhallaManeuver): TravelMode {
+  if (ferry) return 'ferry';
+  if (type === STAIRS_MANEUVER_TYPE) return 'stairs';
+  return travel_mode === 'pedestrian' ? 'dismount' : 'ride';
+}

@@ -1,0 +1,12 @@
+/** What a step calls a way that has no name. The importer stores it as the way's name. */
+export const GENERIC_NAMES = {
+  cyclePath: 'the cycle path',
+  path: 'the path',
+  track: 'the track',
+  serviceRoad: 'the service road',
+  road: 'the road',
+};
+
+export function isGenericName(name: string): boolean {
+  return Object.values(GENERIC_NAMES).includes(name);
+}
