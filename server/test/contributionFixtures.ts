@@ -5,7 +5,9 @@ import {
   type Report,
   type Submission,
   type Thread,
+  type ThreadMessage,
 } from '@pedalane/core';
+import type { LightMyRequestResponse } from 'fastify';
 import type { Insertable, Selectable } from 'kysely';
 
 import type { Database, Tables } from '../src/database/connection';
@@ -66,4 +68,28 @@ export function submitReport(client: ApiClient, pointId: string): Promise<Report
 
 export function startThread(client: ApiClient): Promise<Thread> {
   return client.postJson('/threads', THREAD_REQUEST);
+}
+
+export function answerThread(moderator: ApiClient, threadId: string): Promise<ThreadMessage> {
+  return moderator.postJson(`/moderation/threads/${threadId}/messages`, { text: 'We added it.' });
+}
+
+export function decideSubmission(
+  moderator: ApiClient,
+  { id, version }: Submission,
+  action: 'approve' | 'reject' | 'merge',
+  fields: object = {},
+): Promise<LightMyRequestResponse> {
+  const body = { expectedVersion: version, ...fields };
+  return moderator.post(`/moderation/submissions/${id}/${action}`, body);
+}
+
+export function decideReport(
+  moderator: ApiClient,
+  { id, version }: Report,
+  action: 'resolve' | 'dismiss' | 'merge',
+  fields: object = {},
+): Promise<LightMyRequestResponse> {
+  const body = { expectedVersion: version, ...fields };
+  return moderator.post(`/moderation/reports/${id}/${action}`, body);
 }

@@ -12,6 +12,7 @@ import { getGuestTokenHash, getSession, registerPrivateEndpoints } from './authe
 import { scheduleCleanup } from './cleanup';
 import { deleteAccount } from './deleteAccount';
 import { getClientAddress } from './rateLimits';
+import { registerSavedPointEndpoints } from './savedPointEndpoints';
 import { deleteSession } from './sessionQueries';
 import { issueSignInCode, signIn } from './signIn';
 import { getUser, updateUser } from './userQueries';
@@ -19,6 +20,7 @@ import { getUser, updateUser } from './userQueries';
 export function registerAuthEndpoints(server: Server, dependencies: ServerDependencies): void {
   registerSignInEndpoints(server, dependencies);
   registerPrivateEndpoints(server, dependencies, 'user', registerAccountEndpoints);
+  registerPrivateEndpoints(server, dependencies, 'user', registerSavedPointEndpoints);
   scheduleCleanup(server, dependencies);
 }
 

@@ -5,6 +5,7 @@ import groupBy from 'lodash/groupBy.js';
 import type { Sender } from '../auth/authentication';
 import { buildOwnerFilter } from '../auth/ownership';
 import type { Database, Tables } from '../database/connection';
+import { createThreadNotFoundError } from './errors';
 import { convertToMessage, listMessageRows } from './messageQueries';
 
 type ThreadRow = Selectable<Tables['threads']>;
@@ -37,15 +38,14 @@ export async function findOwnThread(
   return thread;
 }
 
-/** Locks the thread whoever owns it. Returns false when it does not exist. */
-export async function lockThread(transaction: Database, id: string): Promise<boolean> {
-  const rows = await transaction
+/** Locks the thread whoever owns it, or throws 404. */
+export async function lockThread(transaction: Database, id: string): Promise<void> {
+  await transaction
     .selectFrom('threads')
     .select('id')
     .where('id', '=', id)
     .forUpdate()
-    .execute();
-  return rows.length > 0;
+    .executeTakeFirstOrThrow(() => createThreadNotFoundError(id));
 }
 
 export async function attachMessages(database: Database, rows: ThreadRow[]): Promise<Thread[]> {
