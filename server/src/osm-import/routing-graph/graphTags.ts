@@ -78,7 +78,7 @@ function describeWay({ tags, laneKind }: GraphWay): string {
   return GENERIC_NAMES_BY_HIGHWAY.get(tags.highway ?? '') ?? GENERIC_NAMES.road;
 }
 
-function classifyCost(way: GraphWay, laneIndex: LaneIndex): keyof typeof COST_CLASSES {
+function classifyCost(way: GraphWay, laneIndex: LaneIndex): keyof typeof COST_CLASS_TAGS {
   if (way.laneKind) return 'lane';
   const { percent } = computeLaneShare(measureLine(way.coords), laneIndex);
   if (percent >= 85) return 'besideLane';
