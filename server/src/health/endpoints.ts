@@ -1,3 +1,32 @@
-import type { Server, ServerDependencies } from '../http/types';
+import { z } from 'zod';
 
-export function registerHealthEndpoints(_server: Server, _dependencies: ServerDependencies): void {}
+import { HttpError } from '../http/httpError';
+import type { Server, ServerDependencies } from '../http/types';
+import { findCurrentGraphVersion } from '../osm-import/graphVersions';
+
+const healthResponseSchema = z.object({
+  graphVersion: z.string(),
+  isRestartPending: z.boolean().describe('True when an import has committed a newer graph'),
+});
+
+export function registerHealthEndpoints(
+  server: Server,
+  { database, routingEngine }: ServerDependencies,
+): void {
+  server.get('/health', { schema: { response: { 200: healthResponseSchema } } }, async () => {
+    const [currentVersion] = await Promise.all([
+      findCurrentGraphVersion(database).catch(() => throwUnavailable('database')),
+      routingEngine.checkGraph().catch(() => throwUnavailable('routingGraph')),
+    ]);
+    const { graphVersion } = routingEngine;
+    return { graphVersion, isRestartPending: currentVersion !== graphVersion };
+  });
+}
+
+function throwUnavailable(dependency: string): never {
+  throw new HttpError(503, {
+    code: 'unavailable',
+    message: 'Pedalane is not available right now. Please try again shortly.',
+    details: { dependency },
+  });
+}

@@ -1,4 +1,4 @@
-import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
 /** Logs one line a request. It names the route's pattern: a URL holds search text and positions. */
 export class RouteLogController extends LogController {
@@ -25,7 +25,7 @@ export class RouteLogController extends LogController {
  * Describes an error without its message or properties. Those of PostgreSQL, Valhalla and SMTP
  * errors quote the values of the request.
  */
-export function describeErrorForLog(error: FastifyError): object {
+export function describeErrorForLog(error: Error & { code?: string }): object {
   return {
     type: error.constructor.name,
     code: error.code,
