@@ -30,7 +30,7 @@ describe('the limit of codes for an address', () => {
       clients[index % 2].post('/auth/codes', { email }),
     );
 
-    expect(counts).toEqual({ 204: codesPerEmail, '429 rate_limited': 7 });
+    expect(counts).toEqual({ 204: codesPerEmail, '429 too_many_requests': 7 });
   });
 
   it('says when to try again', async ({ anonymous, clock }) => {
@@ -71,7 +71,7 @@ describe('the limit of codes for a client', () => {
       requestCodeFrom(server, `2001:db8::${index + 1}`, index),
     );
 
-    expect(counts).toEqual({ 204: codesPerClient, '429 rate_limited': 3 });
+    expect(counts).toEqual({ 204: codesPerClient, '429 too_many_requests': 3 });
   });
 
   it('does not affect another client', async ({ server }) => {
@@ -89,6 +89,6 @@ describe('the limit of guest messages', () => {
       anonymous.post('/threads', THREAD_REQUEST),
     );
 
-    expect(counts).toEqual({ 201: guestMessagesPerClient, '429 rate_limited': 2 });
+    expect(counts).toEqual({ 201: guestMessagesPerClient, '429 too_many_requests': 2 });
   });
 });

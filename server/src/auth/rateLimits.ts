@@ -7,7 +7,7 @@ import { computeHash } from './secrets';
 
 const WINDOW_MS = 60 * 60_000;
 
-/** Requests a window. The client limits are high because many riders share a carrier's address. */
+/** Per `WINDOW_MS`. The client limits are high because riders share a carrier's IP address. */
 export const MAX_REQUEST_COUNTS = {
   codesPerEmail: 5,
   codesPerClient: 100,
@@ -47,8 +47,8 @@ export async function consumeRateLimit(
 
   const retryAfterS = Math.ceil((expiresAt.getTime() - now.getTime()) / 1000);
   throw new HttpError(429, {
-    code: 'rate_limited',
-    message: `That was too many in a short time. Try again in ${Math.ceil(retryAfterS / 60)} min.`,
+    code: 'too_many_requests',
+    message: `Too many requests. Try again in ${Math.ceil(retryAfterS / 60)} min.`,
     details: { limitName, retryAfterS },
   });
 }

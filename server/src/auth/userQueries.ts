@@ -68,6 +68,15 @@ export async function setModeratorFlag(
 }
 
 /** Foreign keys delete the rows that the user owns, and clear `createdBy` of the user's points. */
-export async function deleteUser(database: Database, userId: string): Promise<void> {
-  await database.deleteFrom('users').where('id', '=', userId).execute();
+export async function deleteUser(transaction: Database, userId: string): Promise<void> {
+  await lockUser(transaction, userId);
+  // The foreign key would lock the points in any order, and could deadlock with a merge.
+  await transaction
+    .selectFrom('points')
+    .select('id')
+    .where('createdBy', '=', userId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await transaction.deleteFrom('users').where('id', '=', userId).execute();
 }
