@@ -41,11 +41,6 @@ export async function createHttpServer({
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
-  // The phone's HTTP cache would otherwise keep a user's data after sign-out.
-  server.addHook('onRequest', async ({ headers }, reply) => {
-    const isPrivate = 'authorization' in headers || 'guest-token' in headers;
-    reply.header('cache-control', isPrivate ? 'no-store' : 'no-cache');
-  });
 
   await server.register(rateLimit, {
     max: rateLimitPerMinute,
