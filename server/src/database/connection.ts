@@ -31,6 +31,8 @@ export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostGIS functions have such high planner costs that short queries would be compiled first.
+    options: '-c jit=off',
   });
   // The pool replaces a lost connection by itself, but an unhandled 'error' event ends the process.
   pool.on('error', ignoreError);
