@@ -1,10 +1,11 @@
 import {
+  convertToCoordinate,
   decodePolyline,
   LANE_MATCH_DISTANCE_M,
   measureLine,
   sliceLine,
   type LaneSegment,
-  type Position,
+  type Coordinate,
 } from '@pedalane/core';
 import range from 'lodash/range.js';
 
@@ -20,9 +21,9 @@ export function findCorridorLanes(database: Database, polylines: string[]): Prom
   return findSegmentsNearLines(database, polylines.flatMap(splitIntoParts), CORRIDOR_RADIUS_M);
 }
 
-function splitIntoParts(polyline: string): Position[][] {
+function splitIntoParts(polyline: string): Coordinate[][] {
   const line = measureLine(decodePolyline(polyline));
   return range(0, line.lengthM, PART_LENGTH_M).map((startM) =>
-    sliceLine(line, startM, startM + PART_LENGTH_M),
+    sliceLine(line, startM, startM + PART_LENGTH_M).map(convertToCoordinate),
   );
 }

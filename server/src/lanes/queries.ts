@@ -1,20 +1,28 @@
 import {
+  decodePolyline,
   METERS_PER_LAT_DEGREE,
   type BoundingBox,
+  type LaneKind,
   type LaneSegment,
-  type Position,
+  type Coordinate,
 } from '@pedalane/core';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
+import { formatLineString } from './formatLineString';
 
 const GEOHASH_LENGTH = 7;
-/** About 0.1 m, for lane share. */
-const SEGMENT_DECIMAL_COUNT = 6;
-/** About 1 m, for drawing. */
-const CHAIN_DECIMAL_COUNT = 5;
+/** Decimal places: about 0.1 m for lane share, and about 1 m for drawing. */
+const SEGMENT_PRECISION = 6;
+const CHAIN_PRECISION = 5;
+/** PostGIS cannot clip to a box without area. */
+const CLIP_MARGIN_DEG = 1e-5;
 
-type LaneRow = Omit<LaneSegment, 'name'> & { name: string | null };
+interface LaneRow {
+  id: string;
+  kind: LaneKind;
+  geohash: string;
+}
 
 /** Counts, up to `limit`, the segments whose bounding box overlaps one of `boxes`. */
 export async function countSegments(
@@ -23,7 +31,8 @@ export async function countSegments(
   limit: number,
 ): Promise<number> {
   const { rows } = await sql<{ count: string }>`
-    select count(*) from (select from lane_segments where ${overlapsBoxes(boxes)} limit ${limit}) segments
+    select count(*)
+    from (select from lane_segments where ${overlapsBoxes(boxes)} limit ${limit}) segments
   `.execute(database);
   return Number(rows[0]?.count);
 }
@@ -32,79 +41,87 @@ export function findSegmentsInBoxes(
   database: Database,
   boxes: BoundingBox[],
 ): Promise<LaneSegment[]> {
-  const segments = sql`select * from lane_segments where ${intersectsBoxes(boxes)} order by id`;
-  return readLanes(database, segments, SEGMENT_DECIMAL_COUNT);
-}
-
-/** Returns the simplified parts inside `boxes` of the `limit` longest chains, the longest first. */
-export function findLongestChains(
-  database: Database,
-  boxes: BoundingBox[],
-  toleranceDeg: number,
-  limit: number,
-): Promise<LaneSegment[]> {
-  const parts = sql`
-    select concat_ws('-', id, box.number, part.path[1]) as id, kind, null as name, part.geom as geometry
-    from
-      (
-        select id, kind, length_m, st_simplify(geometry, ${toleranceDeg}, true) as geometry
-        from lane_chains where ${intersectsBoxes(boxes)}
-        order by length_m desc limit ${limit}
-      ) chain,
-      unnest(array[${sql.join(boxes.map(selectEnvelope))}]) with ordinality box (envelope, number),
-      st_dump(st_clipbybox2d(chain.geometry, box.envelope)) part
-    order by length_m desc
-  `;
-  return readLanes(database, parts, CHAIN_DECIMAL_COUNT);
+  return readSegments(
+    database,
+    sql`select * from lane_segments where ${overlapsBoxes(boxes)} order by id`,
+  );
 }
 
 /** Each of `lines` must be short, because distances are measured in a plane at its latitude. */
 export function findSegmentsNearLines(
   database: Database,
-  lines: Position[][],
+  lines: Coordinate[][],
   radiusM: number,
 ): Promise<LaneSegment[]> {
-  const coordinates = lines.map((line) => line.map(({ lat, lng }) => [lng, lat]));
+  const lineTexts = lines.map(formatLineString);
   const radiusDeg = radiusM / METERS_PER_LAT_DEGREE;
   const segments = sql`
     select distinct on (id) lane_segments.*
     from
-      st_dump(st_geomfromgeojson(${JSON.stringify({ type: 'MultiLineString', coordinates })}::text)) line,
-      greatest(cosd(st_ymax(line.geom)), 1e-6) lng_scale,
+      unnest(${lineTexts}::text[]::geometry[]) line,
+      greatest(cosd(st_ymax(line)), 1e-6) lng_scale,
+      st_transscale(line, 0, 0, lng_scale, 1) scaled_line,
       lane_segments
-    where geometry && st_expand(line.geom, ${radiusDeg} / lng_scale, ${radiusDeg})
-      and st_dwithin(st_transscale(geometry, 0, 0, lng_scale, 1), st_transscale(line.geom, 0, 0, lng_scale, 1), ${radiusDeg})
+    where geometry && st_expand(line, ${radiusDeg} / lng_scale, ${radiusDeg})
+      and st_dwithin(st_transscale(geometry, 0, 0, lng_scale, 1), scaled_line, ${radiusDeg})
   `;
-  return readLanes(database, segments, SEGMENT_DECIMAL_COUNT);
+  return readSegments(database, segments);
 }
 
-/** `source` selects `id`, `kind`, `name` and `geometry`. */
-async function readLanes(
+/** Returns the `limit` longest chains, longest first, each as its simplified parts inside `boxes`. */
+export async function findLongestChains(
   database: Database,
-  source: RawBuilder<unknown>,
-  decimalCount: number,
+  boxes: BoundingBox[],
+  toleranceDeg: number,
+  limit: number,
+): Promise<LaneSegment[][]> {
+  const clippedGeometries = boxes.map(
+    (box) => sql`st_clipbybox2d(geometry, st_expand(${selectEnvelope(box)}, ${CLIP_MARGIN_DEG}))`,
+  );
+  const { rows } = await sql<LaneRow & { polylines: string[] }>`
+    select id, kind, st_geohash(st_startpoint(geometry), ${GEOHASH_LENGTH}) as geohash,
+      array(
+        select st_asencodedpolyline((st_dump(st_simplify(clipped, ${toleranceDeg}, true))).geom, ${CHAIN_PRECISION})
+        from unnest(array[${sql.join(clippedGeometries)}]) clipped
+      ) as polylines
+    from lane_chains
+    where ${overlapsBoxes(boxes)}
+    order by length_m desc
+    limit ${limit}
+  `.execute(database);
+
+  return rows.map(({ id, kind, geohash, polylines }) =>
+    polylines.map((polyline, index) => ({
+      id: `${id}-${index}`,
+      kind,
+      coords: decodePolyline(polyline, CHAIN_PRECISION),
+      geohash,
+    })),
+  );
+}
+
+async function readSegments(
+  database: Database,
+  segments: RawBuilder<unknown>,
 ): Promise<LaneSegment[]> {
-  const { rows } = await sql<LaneRow>`
-    select id, kind, name,
-      st_geohash(st_startpoint(geometry), ${GEOHASH_LENGTH}) as geohash,
-      st_asgeojson(st_flipcoordinates(geometry), ${decimalCount}::integer)::json -> 'coordinates' as coords
-    from (${source}) lanes
-  `.execute(database.withoutPlugins());
-  return rows.map((row) => ({ ...row, name: row.name ?? undefined }));
+  const { rows } = await sql<LaneRow & { name: string | null; polyline: string }>`
+    select id, kind, name, st_geohash(st_startpoint(geometry), ${GEOHASH_LENGTH}) as geohash,
+      st_asencodedpolyline(geometry, ${SEGMENT_PRECISION}) as polyline
+    from (${segments}) segments
+  `.execute(database);
+
+  return rows.map(({ id, kind, name, geohash, polyline }) => ({
+    id,
+    kind,
+    coords: decodePolyline(polyline, SEGMENT_PRECISION),
+    geohash,
+    name: name ?? undefined,
+  }));
 }
 
 function overlapsBoxes(boxes: BoundingBox[]): RawBuilder<unknown> {
-  return sql.join(
-    boxes.map((box) => sql`geometry && ${selectEnvelope(box)}`),
-    sql` or `,
-  );
-}
-
-function intersectsBoxes(boxes: BoundingBox[]): RawBuilder<unknown> {
-  return sql.join(
-    boxes.map((box) => sql`st_intersects(geometry, ${selectEnvelope(box)})`),
-    sql` or `,
-  );
+  const conditions = boxes.map((box) => sql`geometry && ${selectEnvelope(box)}`);
+  return sql.join(conditions, sql` or `);
 }
 
 function selectEnvelope({ west, south, east, north }: BoundingBox): RawBuilder<unknown> {

@@ -22,25 +22,23 @@ export async function findViewportLanes(
   box: BoundingBox,
 ): Promise<LanesResponse> {
   const boxes = splitAtAntimeridian(box);
-  if ((await countSegments(database, boxes, MAX_SEGMENT_COUNT + 1)) <= MAX_SEGMENT_COUNT) {
-    const response = truncateLanes(await findSegmentsInBoxes(database, boxes), MAX_SEGMENT_COUNT);
-    if (!response.isTruncated) return response;
+  const segmentCount = await countSegments(database, boxes, MAX_SEGMENT_COUNT + 1);
+  if (segmentCount <= MAX_SEGMENT_COUNT) {
+    const segments = await findSegmentsInBoxes(database, boxes);
+    if (countVertices(segments) <= MAX_VERTEX_COUNT) return { lanes: segments, isTruncated: false };
   }
 
-  const sizeDeg = Math.max(
-    box.north - box.south,
-    sumBy(boxes, ({ west, east }) => east - west),
-  );
-  const toleranceDeg = sizeDeg * TOLERANCE_PER_BOX_SIZE;
+  const widthDeg = sumBy(boxes, ({ west, east }) => east - west);
+  const toleranceDeg = Math.max(widthDeg, box.north - box.south) * TOLERANCE_PER_BOX_SIZE;
   const chains = await findLongestChains(database, boxes, toleranceDeg, MAX_CHAIN_COUNT + 1);
-  return truncateLanes(chains, MAX_CHAIN_COUNT);
-}
-
-function truncateLanes(allLanes: LaneSegment[], maxLaneCount: number): LanesResponse {
   let vertexCount = 0;
-  const lanes = takeWhile(allLanes.slice(0, maxLaneCount), ({ coords }) => {
-    vertexCount += coords.length;
+  const includedChains = takeWhile(chains.slice(0, MAX_CHAIN_COUNT), (parts) => {
+    vertexCount += countVertices(parts);
     return vertexCount <= MAX_VERTEX_COUNT;
   });
-  return { lanes, isTruncated: lanes.length < allLanes.length };
+  return { lanes: includedChains.flat(), isTruncated: includedChains.length < chains.length };
+}
+
+function countVertices(lanes: LaneSegment[]): number {
+  return sumBy(lanes, ({ coords }) => coords.length);
 }

@@ -2,9 +2,9 @@ import { measureLine, type LaneKind } from '@pedalane/core';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { formatLineString } from '../../lanes/formatLineString';
 import { replaceRows } from '../replaceRows';
 import type { ImportContext } from '../types';
-import { formatLineString } from './formatLineString';
 import { joinLines, type Line } from './joinLines';
 
 /** Segments are joined one tile at a time, which bounds the memory and the length of a chain. */

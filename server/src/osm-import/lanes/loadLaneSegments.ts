@@ -2,10 +2,10 @@ import { convertToCoordinate, type Coordinate } from '@pedalane/core';
 import { sql } from 'kysely';
 
 import type { WayNode } from '../opl';
+import { formatLineString } from '../../lanes/formatLineString';
 import { replaceRows } from '../replaceRows';
 import { streamWays } from '../streamWays';
 import type { ImportContext, MergedExtract } from '../types';
-import { formatLineString } from './formatLineString';
 
 /** Makes the lane segments match the extract, and returns their count. */
 export async function loadLaneSegments({
