@@ -25,14 +25,19 @@ interface LocatedPoint extends Pick<Point, 'id' | 'category' | 'name' | 'address
  * changes, because the entries depend on text rules that SQL does not have.
  */
 export async function indexChangedPoints(database: Database): Promise<void> {
-  const change = await database.selectFrom('searchPointChanges').selectAll().limit(1).executeTakeFirst();
+  const change = await database
+    .selectFrom('searchPointChanges')
+    .selectAll()
+    .limit(1)
+    .executeTakeFirst();
   if (!change) return;
 
   await database.transaction().execute(async (transaction) => {
     await sql`select pg_advisory_xact_lock(hashtext('pedalane point index'))`.execute(transaction);
     const changes = await transaction.deleteFrom('searchPointChanges').returningAll().execute();
     const pointIds = [...new Set(changes.map(({ pointId }) => pointId))];
-    for (const batch of chunk(pointIds, BATCH_POINT_COUNT)) await replaceEntries(transaction, batch);
+    for (const batch of chunk(pointIds, BATCH_POINT_COUNT))
+      await replaceEntries(transaction, batch);
     await flushPendingTerms(transaction);
   });
 }

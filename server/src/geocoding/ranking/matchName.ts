@@ -100,7 +100,8 @@ function computeUnknownCost(
   trailingWords: QueryWord[],
   hasHouseNumber: boolean,
 ): number {
-  const wordCost = sumWordCosts(innerWords) + Math.min(sumWordCosts(trailingWords), UNKNOWN_SUFFIX_COST);
+  const wordCost =
+    sumWordCosts(innerWords) + Math.min(sumWordCosts(trailingWords), UNKNOWN_SUFFIX_COST);
   const hasNumber = [...innerWords, ...trailingWords].some(({ text }) => isNumber(text));
   if (!hasNumber) return wordCost;
   return wordCost + (hasHouseNumber ? UNKNOWN_POSTCODE_COST : UNKNOWN_HOUSE_NUMBER_COST);

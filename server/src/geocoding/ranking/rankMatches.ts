@@ -57,7 +57,8 @@ function takeDistinct<Result extends GeocodeResult>(results: Result[], count: nu
   const distinctResults: Result[] = [];
   for (const result of results) {
     if (distinctResults.length === count) break;
-    if (!distinctResults.some((other) => areDuplicates(result, other))) distinctResults.push(result);
+    if (!distinctResults.some((other) => areDuplicates(result, other)))
+      distinctResults.push(result);
   }
   return distinctResults;
 }

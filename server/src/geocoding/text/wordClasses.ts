@@ -23,11 +23,14 @@ const fullFormsByWord = new Map<string, string[]>();
 for (const group of [STREET_TYPES, QUALIFIERS, NUMBER_AFFIXES, ABBREVIATED_NOUNS].flatMap(
   parseGroups,
 )) {
-  for (const word of group) fullFormsByWord.set(word, [...getFullForms(word), ...group.slice(0, 1)]);
+  for (const word of group)
+    fullFormsByWord.set(word, [...getFullForms(word), ...group.slice(0, 1)]);
 }
 
 function parseGroups(list: string): string[][] {
-  return list.split(',').map((group) => [...new Set(splitWords(`${group} ${romanizeText(group)}`))]);
+  return list
+    .split(',')
+    .map((group) => [...new Set(splitWords(`${group} ${romanizeText(group)}`))]);
 }
 
 export function classifyWord(word: string): WordClass {

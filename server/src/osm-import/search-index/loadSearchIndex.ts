@@ -1,5 +1,59 @@
-import type { ImportContext } from '../types';
+import { sql } from 'kysely';
 
-export async function loadSearchIndex(_context: ImportContext): Promise<number> {
-  return 0;
+import type { Database } from '../../database/connection';
+import { replaceRows } from '../replaceRows';
+import type { ImportContext } from '../types';
+import { applyStreetRelations, interpolateAddresses } from './completeAddresses';
+import { loadPlaces } from './loadPlaces';
+import { locateElements } from './locateElements';
+import { stageElements } from './stageElements';
+
+/** Makes the search index match the extract, and returns the number of its places. */
+export async function loadSearchIndex(context: ImportContext): Promise<number> {
+  const { database } = context;
+  // PostGIS declares high costs for its functions, which makes PostgreSQL compile every statement.
+  await sql`set local jit = off; set local work_mem = '32MB'`.execute(database);
+  await stageElements(context);
+  await applyStreetRelations(context);
+  await interpolateAddresses(database);
+  await locateElements(database);
+
+  await loadStreetSegments(database);
+  await loadAddresses(database);
+  const placeCount = await loadPlaces(context);
+  // The town of any point may have changed with the streets.
+  await sql`insert into search_point_changes select id from points where name <> ''`.execute(
+    database,
+  );
+  return placeCount;
+}
+
+async function loadStreetSegments(database: Database): Promise<void> {
+  await sql`
+    create temporary table staged_segments on commit drop as
+    select osm_id, street_id, name, district, town, geometry from located_elements where kind = 'street'
+  `.execute(database);
+  await replaceRows(database, {
+    table: 'street_segments',
+    stagingTable: 'staged_segments',
+    keyColumns: ['osm_id'],
+    valueColumns: ['street_id', 'name', 'district', 'town', 'geometry'],
+  });
+}
+
+/** A building and the shops in it repeat one address, of which each cell keeps one row. */
+async function loadAddresses(database: Database): Promise<void> {
+  await sql`
+    create temporary table staged_addresses on commit drop as
+    select distinct on (street_id, number, house_number, cell_id)
+      street_id, number, house_number, osm_id, postcode, district, town, location
+    from located_elements where kind = 'address'
+    order by street_id, number, house_number, cell_id, postcode, osm_id desc
+  `.execute(database);
+  await replaceRows(database, {
+    table: 'search_addresses',
+    stagingTable: 'staged_addresses',
+    keyColumns: ['street_id', 'number', 'house_number', 'osm_id'],
+    valueColumns: ['postcode', 'district', 'town', 'location'],
+  });
 }
