@@ -4,7 +4,6 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import {
-  jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
@@ -12,6 +11,7 @@ import {
 
 import { handleError, handleUnknownRoute } from './errorHandler';
 import { HttpError } from './httpError';
+import { openApiOptions } from './openApi';
 import { RouteLogController } from './requestLogging';
 import type { Server, ServerOptions } from './types';
 
@@ -58,9 +58,6 @@ export async function createHttpServer({
     syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
     zlibOptions: { level: GZIP_LEVEL },
   });
-  await server.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Pedalane API', version: '1' } },
-    transform: jsonSchemaTransform,
-  });
+  await server.register(swagger, openApiOptions);
   return server;
 }
