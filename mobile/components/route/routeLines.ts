@@ -35,7 +35,7 @@ export function createRouteLines({ line, sections, width, colors }: RouteLineOpt
 
   const sectionLines = simplifySections(sections, MAX_SECTION_COUNT).map(
     ({ kind, startM, endM }, index): MapLine => ({
-      key: `route-section-${index}`,
+      key: `route-${kind}-${index}`,
       positions: sliceLine(line, startM, endM),
       color: colors.lane[kind],
       width,

@@ -16,3 +16,11 @@ export type Waypoints = Record<WaypointField, Waypoint | null>;
 export function isPlace(waypoint: Waypoint | null): waypoint is Place {
   return waypoint !== null && waypoint !== 'currentLocation';
 }
+
+export function includesCurrentLocation({ origin, destination }: Waypoints): boolean {
+  return origin === 'currentLocation' || destination === 'currentLocation';
+}
+
+export function getOtherField(field: WaypointField): WaypointField {
+  return field === 'origin' ? 'destination' : 'origin';
+}

@@ -2,7 +2,7 @@ import { LANE_MATCH_DISTANCE_M, type LaneSection, type SectionKind } from '@peda
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
-const SECTION_KINDS: SectionKind[] = ['path', 'lane', 'signedRoute', 'noLane'];
+export const SECTION_KINDS: SectionKind[] = ['path', 'lane', 'signedRoute', 'noLane'];
 
 /** A lane that only crosses the route gives a section of about twice the match distance. */
 const MIN_DRAWN_LENGTH_M = 3 * LANE_MATCH_DISTANCE_M;

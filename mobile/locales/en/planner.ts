@@ -1,1 +1,88 @@
-export const planner = {};
+export const planner = {
+  fields: {
+    origin: { label: 'From', placeholder: 'Choose a start' },
+    destination: { label: 'To', placeholder: 'Where to?' },
+  },
+  fieldDescription: '{{label}}: {{value}}',
+  currentLocation: 'Current location',
+  swap: 'Swap start and destination',
+  findRoutes: 'Find routes',
+  findingRoutes: 'Finding routes…',
+  findingLocation: 'Finding your location…',
+  updateRoutes: 'Update routes from here',
+  markers: { origin: 'Start of the route', destination: 'Destination', step: 'Selected step' },
+  intro: {
+    title: 'Ride more on bike lanes',
+    message: 'Compare up to three routes by how much of the way has a lane.',
+  },
+  locationAccess: {
+    denied: {
+      title: 'Location is not allowed',
+      message: 'Allow it in settings to use your current location, or type an address.',
+    },
+    switchedOff: {
+      title: 'Location is switched off',
+      message: 'Switch it on to use your current location, or type an address.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message: 'Your route may begin far from where you are.',
+    },
+  },
+  locationTimeout: {
+    title: 'Your location was not found',
+    message: 'Try again outdoors, or type an address.',
+  },
+  noRoute: 'No bicycle route found between these places.',
+  noRouteReason: {
+    originOutsideCoverage: 'The start is outside the areas that Pedalane covers.',
+    destinationOutsideCoverage: 'The destination is outside the areas that Pedalane covers.',
+    originFarFromNetwork: 'The start is too far from any street or path open to bikes.',
+    destinationFarFromNetwork: 'The destination is too far from any street or path open to bikes.',
+    notConnected: 'No streets or paths open to bikes connect them.',
+  },
+  samePlace: {
+    title: 'Start and destination are the same place',
+    message: 'Change one of them to plan a ride.',
+  },
+  search: {
+    clear: 'Clear text',
+    chooseOnMap: 'Choose on map',
+    hintTitle: 'Search for a place',
+    hintMessage: 'Type an address, a street, a station or a park.',
+    noResultsTitle: 'No places found',
+    noResultsMessage: 'Check the spelling, or choose the place on the map.',
+  },
+  recent: { title: 'Recent', clear: 'Clear', clearLabel: 'Clear recent destinations' },
+  saved: {
+    chip: 'Saved',
+    title: 'Saved points',
+    emptyTitle: 'No saved points yet',
+    emptyMessage: 'Tap a point on the map and save it to find it here.',
+  },
+  picker: {
+    hint: 'Move the map to place the pin',
+    droppedPin: 'Dropped pin',
+    findingAddress: 'Finding the address…',
+    locate: 'Go to my location',
+    confirm: { origin: 'Set as start', destination: 'Set as destination' },
+  },
+  options: {
+    title: 'Route options',
+    extraTime: '+{{duration}}',
+    laneShare: '{{percent}}% on bike lanes',
+    laneShareShort: '{{percent}}% lanes',
+    laneShareUnavailable: 'Lane share unavailable',
+    retryLaneShare: 'Retry lane share',
+    badge: { mostLanes: 'Most lanes', fastest: 'Fastest' },
+    warning: { stairs: 'Stairs', ferry: 'Ferry', dismount: 'Walk your bike' },
+    legend: { path: 'Cycle path', lane: 'Painted', signedRoute: 'Signed', noLane: 'No lane' },
+    steps: 'Steps',
+    start: 'Start',
+  },
+  steps: {
+    title: 'To {{destination}}',
+    kindTotal: '{{kind}} {{distance}}',
+    showRoute: 'Show the whole route',
+  },
+};
