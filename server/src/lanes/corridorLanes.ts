@@ -22,7 +22,10 @@ export function findCorridorLanes(database: Database, polylines: string[]): Prom
 }
 
 function splitIntoParts(polyline: string): Coordinate[][] {
-  const line = measureLine(decodePolyline(polyline));
+  const coords = decodePolyline(polyline);
+  const line = measureLine(coords);
+  // PostGIS needs two vertices, even for a line of length 0.
+  if (line.lengthM === 0) return [[...coords, ...coords]];
   return range(0, line.lengthM, PART_LENGTH_M).map((startM) =>
     sliceLine(line, startM, startM + PART_LENGTH_M).map(convertToCoordinate),
   );

@@ -42,6 +42,8 @@ export async function* streamFeatures(
 
   const args = ['export', featuresPath, '--config', configPath, '--index-type', 'none'];
   for await (const line of streamOsmiumLines([...args, '-f', 'geojsonseq'], extract.signal)) {
+    // Without any feature, osmium writes one empty line.
+    if (!line) continue;
     const { geometry, properties } = JSON.parse(line) as ExportedFeature;
     const { '@type': type, '@id': id, ...tags } = properties;
     yield { osmId: `${type[0]}${id}`, tags, geometry };
