@@ -98,3 +98,15 @@ it('compresses a large response', async () => {
 
   expect(response.headers['content-encoding']).toBe('gzip');
 });
+
+it('accepts a JSON content type on a request without a body', async () => {
+  const server = await createExampleServer();
+  server.delete('/item', () => 'deleted');
+
+  const response = await server
+    .inject()
+    .delete('/item')
+    .headers({ 'content-type': 'application/json' });
+
+  expect(response.statusCode).toBe(200);
+});

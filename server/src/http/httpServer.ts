@@ -41,6 +41,12 @@ export async function createHttpServer({
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
+  // Many clients send Content-Type with every call, and Fastify refuses JSON without a body.
+  server.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
 
   await server.register(rateLimit, {
     max: rateLimitPerMinute,
