@@ -1,0 +1,107 @@
+import type { Services } from '@/lib/device/services';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { createFakeConnectivity } from '@/test/fakeConnectivity';
+import { createFakeLocation } from '@/test/fakeLocation';
+
+import { findVisibleMap } from './map/mountedMaps';
+import { PreviewMapView } from './map/PreviewMapView';
+import { createSimulatedRider, type SimulatedRider } from './simulatedRider';
+import type { DeviceLog, DeviceSettings, LaunchOptions, PreviewConfig } from './types';
+
+type DeviceState = DeviceSettings & DeviceLog;
+
+const INITIAL_STATE: DeviceState = {
+  platformStyle: 'ios',
+  locationAccess: 'precise',
+  isOnline: true,
+  hasGpsSignal: true,
+  accuracyM: 5,
+  speedMps: 0,
+  hapticCues: [],
+  spokenTexts: [],
+  wakeLockCount: 0,
+  openSettingsCount: 0,
+};
+
+/** The simulated phone. The preview's controls and the e2e fixtures drive it. */
+export interface Simulator {
+  services: Omit<Services, 'platformStyle'>;
+  rider: SimulatedRider;
+  getState: () => DeviceState;
+  subscribe: (onChange: () => void) => Unsubscribe;
+  updateSettings: (settings: Partial<DeviceSettings>) => void;
+  leaveAndResumeApp: () => void;
+  findVisibleMap: typeof findVisibleMap;
+}
+
+declare global {
+  interface Window {
+    simulator: Simulator;
+  }
+}
+
+export function createSimulator(
+  { apiUrl, startPosition }: PreviewConfig,
+  { position = startPosition, ...initialSettings }: LaunchOptions,
+): Simulator {
+  let state = { ...INITIAL_STATE, ...initialSettings };
+  const changes = createEmitter();
+  const connectivity = createFakeConnectivity();
+  connectivity.setOnline(state.isOnline);
+  const location = createFakeLocation(() =>
+    updateState({ openSettingsCount: state.openSettingsCount + 1 }),
+  );
+
+  function updateState(update: Partial<DeviceState>): void {
+    state = { ...state, ...update };
+    changes.emit();
+  }
+
+  return {
+    services: {
+      apiUrl,
+      MapView: PreviewMapView,
+      location,
+      connectivity,
+      haptics: {
+        playWarning: () => updateState({ hapticCues: [...state.hapticCues, 'warning'] }),
+        playSuccess: () => updateState({ hapticCues: [...state.hapticCues, 'success'] }),
+      },
+      speech: {
+        speakText: (text) => updateState({ spokenTexts: [...state.spokenTexts, text] }),
+        stopSpeaking: () => {},
+      },
+      keepAwake: {
+        acquireWakeLock: () => {
+          updateState({ wakeLockCount: state.wakeLockCount + 1 });
+          return () => updateState({ wakeLockCount: state.wakeLockCount - 1 });
+        },
+      },
+      // AsyncStorage uses localStorage. Tokens stay apart from it, as they do on a phone.
+      tokenStore: {
+        readToken: (key) => Promise.resolve(sessionStorage.getItem(key)),
+        writeToken: (key, token) => Promise.resolve(sessionStorage.setItem(key, token)),
+        deleteToken: (key) => Promise.resolve(sessionStorage.removeItem(key)),
+      },
+    },
+    rider: createSimulatedRider(location, position, () => state),
+    getState: () => state,
+    subscribe: changes.subscribe,
+    updateSettings: (settings) => {
+      updateState(settings);
+      if (settings.isOnline !== undefined) connectivity.setOnline(settings.isOnline);
+      // A rider changes the access in the system settings, and then returns to the app.
+      if (settings.locationAccess) leaveAndResumeApp();
+    },
+    leaveAndResumeApp,
+    findVisibleMap,
+  };
+}
+
+/** react-native-web derives `AppState` from `document.visibilityState`. */
+function leaveAndResumeApp(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
