@@ -41,7 +41,7 @@ function applyInaccurateFix(state: RideState, fix: PositionFix): RideUpdate {
   if (distanceM - accuracyM > OFF_ROUTE_DISTANCE_M) return leaveRoute(state, fix, distanceM);
 
   const [earliest] = findProjections(route.lineIndex, fix, OFF_ROUTE_DISTANCE_M);
-  if (!earliest || deviation || !matcher.position) return { state, events: [] };
+  if (!earliest || deviation || !matcher.fix) return { state, events: [] };
   const minProgressM = earliest.alongM - accuracyM;
   const reachM = (MAX_SPEED_MPS * (fix.timestampMs - progress.timestampMs)) / 1000;
   if (minProgressM <= progress.distanceM || minProgressM > progress.estimateM + reachM)
@@ -64,23 +64,22 @@ function followRoute(
   projections: Projection[],
 ): RideUpdate {
   const { line } = state.route;
-  const { isMoving } = motion;
-  const matcher = updateMatcher(state.matcher, line, { fix, projections, isMoving });
-  const { alongM: matchM, offsetM } = matcher.bestMatch;
+  const matcher = updateMatcher(state.matcher, line, { fix, projections, motion });
+  const { alongM: matchM, offsetM } = matcher.match;
   if (line.lengthM - matchM <= ARRIVAL_DISTANCE_M && offsetM <= REJOIN_DISTANCE_M)
     return finishRide(state, fix);
 
-  const lastPosition = state.deviation ? null : state.matcher.position;
-  const progress = lastPosition
+  const previousFix = state.deviation ? null : state.matcher.fix;
+  const progress = previousFix
     ? updateProgress(state.progress, {
         matchM,
-        movedM: computeDistanceM(lastPosition, fix),
+        movedM: computeDistanceM(previousFix, fix),
         motion,
       })
     : createProgress(matchM, fix.timestampMs);
   const pose =
     offsetM <= SNAP_DISTANCE_M
-      ? snapPose(state.pose, line, { fix, progress, canTurn: isMoving || !lastPosition })
+      ? snapPose(state.pose, line, { fix, progress, canTurn: motion.isMoving || !previousFix })
       : state.pose;
   const hadWarning = state.deviation !== null || state.progress.isWrongWay;
   const rerouting =
@@ -88,7 +87,7 @@ function followRoute(
 
   const events: RideEvent[] = [];
   if (!state.hasJoinedRoute) events.push({ type: 'departed' });
-  else if (state.deviation && state.matcher.position) events.push({ type: 'backOnRoute' });
+  else if (state.deviation && state.matcher.fix) events.push({ type: 'backOnRoute' });
   if (progress.isWrongWay && !state.progress.isWrongWay) events.push({ type: 'wrongWay' });
 
   return {

@@ -6,6 +6,7 @@ import type { Motion } from './motion';
 const MAX_NOISE_M = 75;
 /** The estimate must fall back by more than this before the progress does. */
 const HYSTERESIS_M = 15;
+const STANDSTILL_DRIFT_MPS = 2;
 const WRONG_WAY_DISTANCE_M = 50;
 const TURNED_ROUND_DISTANCE_M = 20;
 
@@ -39,17 +40,12 @@ export function updateProgress(
   progress: Progress,
   { matchM, movedM, motion }: { matchM: number; movedM: number; motion: Motion },
 ): Progress {
-  const { timestampMs, speedMps } = motion;
-  const changeM = Math.abs(matchM - progress.estimateM);
-  // The match has moved to another part of the route, which says nothing about the direction.
-  if (changeM > movedM + MAX_NOISE_M) return createProgress(matchM, timestampMs);
+  const { timestampMs } = motion;
+  // A match that falls back farther than the rider has moved is a correction, not a ride backwards.
+  const isCorrection = progress.matchM - matchM > movedM + HYSTERESIS_M;
+  if (isCorrection && !progress.isWrongWay) return createProgress(matchM, timestampMs);
 
-  // A change beyond what the speed allows takes effect once a second match confirms it.
-  const reachM = ((2 * speedMps + 1) * (timestampMs - progress.timestampMs)) / 1000;
-  const minM = Math.min(progress.estimateM, progress.matchM) - reachM;
-  const maxM = Math.max(progress.estimateM, progress.matchM) + reachM;
-  const estimateM = changeM > MAX_NOISE_M ? matchM : clamp(matchM, minM, maxM);
-
+  const estimateM = filterMatch(progress, matchM, motion);
   return {
     distanceM: clamp(progress.distanceM, estimateM, estimateM + HYSTERESIS_M),
     matchM,
@@ -57,6 +53,16 @@ export function updateProgress(
     estimateM,
     ...updateDirection(progress, estimateM),
   };
+}
+
+/** A change beyond what the speed allows takes effect once a second match in motion confirms it. */
+function filterMatch(progress: Progress, matchM: number, motion: Motion): number {
+  const { estimateM } = progress;
+  if (Math.abs(matchM - estimateM) > MAX_NOISE_M) return matchM;
+  const elapsedS = (motion.timestampMs - progress.timestampMs) / 1000;
+  const reachM = (2 * motion.speedMps + STANDSTILL_DRIFT_MPS) * elapsedS;
+  const previousM = motion.isMoving ? progress.matchM : estimateM;
+  return clamp(matchM, Math.min(estimateM, previousM) - reachM, Math.max(estimateM, previousM) + reachM);
 }
 
 function updateDirection(

@@ -15,16 +15,19 @@ import {
 import type { PositionFix } from '@/lib/device/location';
 
 import type { Projection } from './lineIndex';
+import type { Motion } from './motion';
 
 /** The most that any jump along the route costs, so that a shortcut is accepted after a few fixes. */
-const MAX_TRANSITION_COST = 80;
-const BACKWARD_COST_PER_M = 2;
-/** For the first fix: the cost of each projection but the one nearest to the initial progress. */
-const INITIAL_ALTERNATIVE_COST = 10;
-/** GPS error can hold a fix this far to one side for minutes, so a smaller offset costs nothing. */
+const MAX_JUMP_COST = 80;
+const DETOUR_COST_PER_MPS = 2;
+/** Applies only to the latest fix, so a constant GPS error does not add up. */
+const OFFSET_COST_PER_M = 1.5;
+/** GPS error can hold a fix this far to one side for minutes, so a smaller offset never adds up. */
 const FREE_OFFSET_M = 15;
-const FULL_COST_OFFSET_M = 50;
-const MAX_EMISSION_WEIGHT = 35;
+const MAX_OFFSET_M = 50;
+const MAX_MISMATCH_WEIGHT = 35;
+/** Jitter at a standstill rarely moves the average position this far. */
+const MIN_EVIDENCE_DISTANCE_M = 10;
 /** The share of the route's length that counts as its beginning, and as its ending. */
 const END_ZONE_FRACTION = 0.15;
 const MIN_LOOP_LENGTH_M = 150;
@@ -34,12 +37,11 @@ interface Candidate extends Projection {
 }
 
 export interface Matcher {
-  /** The projections of the fix at `position`. */
-  candidates: Candidate[];
-  position: Position | null;
-  /** Of the latest matched fix. */
-  timestampMs: number;
-  bestMatch: Projection;
+  /** The latest matched fix, and its match. Before the first fix, `match` is the initial progress. */
+  fix: PositionFix | null;
+  match: Projection;
+  /** The candidates of the latest fix that showed movement. */
+  evidence: { position: Position; averagePosition: Position; candidates: Candidate[] } | null;
   hasLeftStart: boolean;
 }
 
@@ -47,48 +49,44 @@ interface Observation {
   fix: PositionFix;
   /** Not empty, in route order. */
   projections: Projection[];
-  isMoving: boolean;
+  motion: Motion;
 }
 
 export function createMatcher(line: MeasuredLine, progressM: number): Matcher {
-  return {
-    candidates: [],
-    position: null,
-    timestampMs: 0,
-    bestMatch: { alongM: progressM, offsetM: 0 },
-    hasLeftStart: progressM > END_ZONE_FRACTION * line.lengthM,
-  };
+  const match = { alongM: progressM, offsetM: 0 };
+  return { fix: null, match, evidence: null, hasLeftStart: getZone(line, match) !== 'beginning' };
 }
 
 export function updateMatcher(
   matcher: Matcher,
   line: MeasuredLine,
-  { fix, projections, isMoving }: Observation,
+  { fix, projections, motion }: Observation,
 ): Matcher {
-  const movedM = matcher.position ? computeDistanceM(matcher.position, fix) : Infinity;
-  const elapsedS = (fix.timestampMs - matcher.timestampMs) / 1000;
-  // Evidence counts by distance, so the rate of the fixes does not change the result.
-  const emissionWeight = Math.min(Math.max(movedM, elapsedS), MAX_EMISSION_WEIGHT);
-  const headingDeg = isMoving ? fix.headingDeg : null;
+  const { evidence, hasLeftStart } = matcher;
+  const movedM = evidence ? computeDistanceM(evidence.position, fix) : Infinity;
+  const elapsedS = (fix.timestampMs - (matcher.fix ?? fix).timestampMs) / 1000;
+  // Weighting by distance keeps the result independent of the rate of the fixes.
+  const mismatchWeight = Math.min(Math.max(movedM, elapsedS), MAX_MISMATCH_WEIGHT);
+  const headingDeg = motion.isMoving ? fix.headingDeg : null;
 
-  const eligibleProjections = matcher.hasLeftStart ? projections : dropLoopEnd(line, projections);
-  const candidates = eligibleProjections.map((projection): Candidate => {
-    const pathCost = matcher.position
-      ? computePathCost(matcher.candidates, projection, movedM, elapsedS)
-      : computeInitialCost(matcher.bestMatch.alongM, projection, projections);
-    const emissionCost = emissionWeight * computeMismatch(line, projection, headingDeg);
-    return { ...projection, cost: pathCost + emissionCost };
+  const candidates = (hasLeftStart ? projections : dropLoopEnd(line, projections)).map((target) => {
+    const pathCost = evidence
+      ? computePathCost(evidence.candidates, target, movedM, elapsedS)
+      : computeInitialCost(matcher.match, target);
+    const mismatchCost = mismatchWeight * computeMismatch(line, target, headingDeg);
+    return { alongM: target.alongM, offsetM: target.offsetM, cost: pathCost + mismatchCost };
   });
-  const bestMatch = candidates.reduce((best, next) => (next.cost < best.cost ? next : best));
+  const match = candidates.reduce((best, candidate) =>
+    computeTotalCost(candidate) < computeTotalCost(best) ? candidate : best,
+  );
 
-  // Jitter at a standstill is no evidence, and would add up to a false jump if it were kept.
-  const isEvidence = isMoving || movedM >= MAX_EMISSION_WEIGHT;
+  const averagePosition = motion.shortAverage;
+  const isJitter = evidence && computeDistanceM(evidence.averagePosition, averagePosition) < MIN_EVIDENCE_DISTANCE_M;
   return {
-    candidates: isEvidence ? candidates : matcher.candidates,
-    position: isEvidence ? fix : matcher.position,
-    timestampMs: fix.timestampMs,
-    bestMatch,
-    hasLeftStart: matcher.hasLeftStart || getZone(line, bestMatch) === 'middle',
+    fix,
+    match,
+    evidence: isJitter ? evidence : { position: fix, averagePosition, candidates },
+    hasLeftStart: hasLeftStart || getZone(line, match) === 'middle',
   };
 }
 
@@ -104,10 +102,14 @@ function getZone(line: MeasuredLine, { alongM }: Projection): 'beginning' | 'mid
   return alongM > (1 - END_ZONE_FRACTION) * line.lengthM ? 'ending' : 'middle';
 }
 
-function computeInitialCost(progressM: number, target: Projection, all: Projection[]): number {
-  const gapM = Math.abs(target.alongM - progressM);
-  const isNearest = all.every(({ alongM }) => Math.abs(alongM - progressM) >= gapM);
-  return isNearest ? 0 : INITIAL_ALTERNATIVE_COST;
+function computeTotalCost({ cost, offsetM }: Candidate): number {
+  return cost + OFFSET_COST_PER_M * offsetM;
+}
+
+/** Strongly prefers the initial progress. Of two parts far from it, the nearer one wins a tie. */
+function computeInitialCost(initial: Projection, target: Projection): number {
+  const gapM = Math.abs(target.alongM - initial.alongM);
+  return (MAX_JUMP_COST * gapM) / (gapM + 2 * MAX_OFFSET_M);
 }
 
 function computePathCost(
@@ -117,11 +119,11 @@ function computePathCost(
   elapsedS: number,
 ): number {
   const costs = previousCandidates.map(({ alongM, cost }) => {
-    const advanceM = target.alongM - alongM;
-    // The longer the gap between two fixes, the less their distance says about the way between them.
-    const detourCost = Math.abs(Math.abs(advanceM) - movedM) / Math.max(1, elapsedS);
-    const backwardCost = BACKWARD_COST_PER_M * Math.max(0, -advanceM);
-    return cost + Math.min(detourCost + backwardCost, MAX_TRANSITION_COST);
+    const detourM = target.alongM - alongM - movedM;
+    // The longer the gap between two fixes, the likelier a way that is longer than their distance.
+    const detourCost = (DETOUR_COST_PER_MPS * detourM) / Math.max(1, elapsedS);
+    // Movement that gains nothing costs its length, and movement backwards twice that.
+    return cost + Math.min(detourM > 0 ? detourCost : -detourM, movedM + MAX_JUMP_COST);
   });
   return Math.min(...costs);
 }
@@ -133,7 +135,7 @@ function computeMismatch(
   headingDeg: number | null,
 ): number {
   const offsetMismatch =
-    Math.max(0, offsetM - FREE_OFFSET_M) / (FULL_COST_OFFSET_M - FREE_OFFSET_M);
+    Math.max(0, offsetM - FREE_OFFSET_M) / (MAX_OFFSET_M - FREE_OFFSET_M);
   if (headingDeg === null) return offsetMismatch;
   const { start, end } = findEdge(line, alongM);
   const angleDeg = computeTurnAngleDeg(headingDeg, computeBearingDeg(start, end));
