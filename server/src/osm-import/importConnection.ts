@@ -9,6 +9,8 @@ import type { CopyRows } from './types';
 
 /** Each write to a COPY stream is one protocol message and one system call. */
 const COPY_BATCH_ROW_COUNT = 1000;
+/** COPY reads an empty, unquoted field as NULL, which `''` and `false` must not become. */
+const CSV_OPTIONS = { quoted_string: true, cast: { boolean: String } };
 
 /** The connection check ends a long statement of a killed import, which frees its locks. */
 const SESSION_SETTINGS = `
@@ -72,7 +74,7 @@ async function* formatCsvBatches(
   const batch: unknown[][] = [];
   for await (const row of rows) {
     batch.push(row);
-    if (batch.length === COPY_BATCH_ROW_COUNT) yield stringify(batch.splice(0));
+    if (batch.length === COPY_BATCH_ROW_COUNT) yield stringify(batch.splice(0), CSV_OPTIONS);
   }
-  yield stringify(batch);
+  yield stringify(batch, CSV_OPTIONS);
 }

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { OperatorError } from '../commands/runCommand';
 import type { Database } from '../database/connection';
 import { assertMigrated } from '../database/migrator';
+import { indexChangedPoints } from '../geocoding/index/pointIndex';
 import { createDirectory, getTemporaryDirectory, removeUnusedFiles } from './dataDirectory';
 import { deleteUnusedGraphVersions } from './graphVersions';
 import { withImportConnection, type ImportConnection } from './importConnection';
@@ -85,7 +86,9 @@ async function cleanUpSession({
   try {
     await deleteUnusedGraphVersions(database);
     await removeUnusedFiles(database, dataDirectory);
+    // Otherwise the first search after the import would wait for this.
+    await indexChangedPoints(database);
   } catch (error) {
-    reportProgress(`Cannot remove unused files (${String(error)}). The next import will.`);
+    reportProgress(`The clean-up failed (${String(error)}). The next import repeats it.`);
   }
 }
