@@ -26,7 +26,7 @@ function generateOffset(maxM) {
 const laneShape = fc.record({
   kind: fc.constantFrom(...laneKindSchema.options),
   firstVertexIndex: fc.nat(),
-  offsets: fc.array(fc.oneof(generateOffset(25), generateOffset(150)), {
+  offsets: fc.array(fc.oneof(generateOffset(2), generateOffset(25), generateOffset(150)), {
     minLength: 2,
     maxLength: 5,
   }),

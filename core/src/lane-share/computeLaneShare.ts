@@ -1,6 +1,7 @@
 import type { LaneKind } from '../api/lanes';
-import type { MeasuredLine } from '../geometry/measuredLine';
-import type { LaneIndex } from './laneIndex';
+import type { LineEdge, MeasuredLine } from '../geometry/measuredLine';
+import { findFollowedEdge } from './followedEdge';
+import type { LaneEdge, LaneIndex } from './laneIndex';
 import { findLaneOverlaps, type LaneOverlap } from './laneOverlaps';
 
 export type SectionKind = LaneKind | 'noLane';
@@ -22,20 +23,30 @@ export interface LaneShare {
 /** Computes, without sampling, how much of `route` is within `LANE_MATCH_DISTANCE_M` of a lane. */
 export function computeLaneShare(route: MeasuredLine, laneIndex: LaneIndex): LaneShare {
   const sections: LaneSection[] = [];
+  let followed: LaneEdge | undefined;
   for (const edge of route.edges) {
-    const overlaps = findLaneOverlaps(edge, laneIndex);
-    let offsetM = 0;
-    while (offsetM < edge.lengthM) {
-      const kind = findKind(overlaps, offsetM);
-      offsetM = findNextBoundaryM(overlaps, offsetM, edge.lengthM);
-      extendSections(sections, kind, edge.startDistanceM + offsetM);
-    }
+    // Most edges continue along the lane of the edge before, and need no search.
+    followed &&= findFollowedEdge(edge, [followed, followed.next, followed.previous]);
+    const nearbyEdges = followed ? [] : laneIndex.findNearbyEdges(edge);
+    followed ??= findFollowedEdge(edge, nearbyEdges);
+
+    if (followed) extendSections(sections, followed.kind, edge.startDistanceM + edge.lengthM);
+    else addSplitEdge(sections, edge, findLaneOverlaps(edge, nearbyEdges));
   }
 
   const laneLengthM = sections
     .filter(({ kind }) => kind !== 'noLane')
     .reduce((sumM, { startM, endM }) => sumM + endM - startM, 0);
   return { percent: route.lengthM > 0 ? (100 * laneLengthM) / route.lengthM : 0, sections };
+}
+
+function addSplitEdge(sections: LaneSection[], edge: LineEdge, overlaps: LaneOverlap[]): void {
+  let offsetM = 0;
+  while (offsetM < edge.lengthM) {
+    const kind = findKind(overlaps, offsetM);
+    offsetM = findNextBoundaryM(overlaps, offsetM, edge.lengthM);
+    extendSections(sections, kind, edge.startDistanceM + offsetM);
+  }
 }
 
 function findKind(overlaps: LaneOverlap[], offsetM: number): SectionKind {

@@ -1,45 +1,76 @@
 import Flatbush from 'flatbush';
 
 import type { LaneKind, LaneSegment } from '../api/lanes';
-import type { BoundingBox } from '../geometry/boundingBox';
-import type { Coordinate } from '../geometry/position';
+import type { LineEdge } from '../geometry/measuredLine';
+import {
+  computeMetersPerLngDegree,
+  convertToPosition,
+  METERS_PER_LAT_DEGREE,
+  type Position,
+} from '../geometry/position';
+import { LANE_MATCH_DISTANCE_M } from '../limits';
+
+/** Half of Flatbush's default, which suits an interpreter: Hermes has no JIT. */
+const TREE_NODE_SIZE = 8;
 
 export interface LaneEdge {
   kind: LaneKind;
-  start: Coordinate;
-  end: Coordinate;
+  start: Position;
+  end: Position;
+  /** The adjacent edges of the same lane segment. */
+  previous: LaneEdge | undefined;
+  next: LaneEdge | undefined;
 }
 
 export interface LaneIndex {
-  findEdges: (box: BoundingBox) => LaneEdge[];
+  /** Returns every lane edge within `LANE_MATCH_DISTANCE_M` of `routeEdge`, and some beyond it. */
+  findNearbyEdges: (routeEdge: LineEdge) => LaneEdge[];
 }
 
-/** Indexes `lanes` once, for all the routes of a search. */
-export function createLaneIndex(lanes: Pick<LaneSegment, 'kind' | 'coords'>[]): LaneIndex {
-  const edges: LaneEdge[] = [];
-  for (const { kind, coords } of lanes) {
-    let start: Coordinate | undefined;
-    for (const end of coords) {
-      if (start) edges.push({ kind, start, end });
-      start = end;
-    }
-  }
-  // Flatbush rejects an item count of 0.
-  if (edges.length === 0) return { findEdges: () => [] };
+type LaneGeometry = Pick<LaneSegment, 'kind' | 'coords'>;
 
-  const tree = new Flatbush(edges.length);
+/** Indexes `lanes` once, for all the routes of a search. */
+export function createLaneIndex(lanes: LaneGeometry[]): LaneIndex {
+  const edges = lanes.flatMap(splitIntoEdges);
+  // Flatbush rejects an item count of 0.
+  if (edges.length === 0) return { findNearbyEdges: () => [] };
+
+  const tree = new Flatbush(edges.length, TREE_NODE_SIZE);
+  const latMargin = LANE_MATCH_DISTANCE_M / METERS_PER_LAT_DEGREE;
   for (const { start, end } of edges) {
+    const lngMargin = LANE_MATCH_DISTANCE_M / computeMetersPerLngDegree(start.lat);
     tree.add(
-      Math.min(start[1], end[1]),
-      Math.min(start[0], end[0]),
-      Math.max(start[1], end[1]),
-      Math.max(start[0], end[0]),
+      Math.min(start.lng, end.lng) - lngMargin,
+      Math.min(start.lat, end.lat) - latMargin,
+      Math.max(start.lng, end.lng) + lngMargin,
+      Math.max(start.lat, end.lat) + latMargin,
     );
   }
   tree.finish();
 
   return {
-    findEdges: ({ west, south, east, north }) =>
-      tree.search(west, south, east, north).flatMap((index) => edges[index] ?? []),
+    findNearbyEdges: ({ start, end }) =>
+      tree
+        .search(
+          Math.min(start.lng, end.lng),
+          Math.min(start.lat, end.lat),
+          Math.max(start.lng, end.lng),
+          Math.max(start.lat, end.lat),
+        )
+        .map((index) => edges[index] as LaneEdge),
   };
+}
+
+function splitIntoEdges({ kind, coords }: LaneGeometry): LaneEdge[] {
+  const edges: LaneEdge[] = [];
+  let start: Position | undefined;
+  for (const end of coords.map(convertToPosition)) {
+    if (start) {
+      const edge: LaneEdge = { kind, start, end, previous: edges.at(-1), next: undefined };
+      if (edge.previous) edge.previous.next = edge;
+      edges.push(edge);
+    }
+    start = end;
+  }
+  return edges;
 }

@@ -3,10 +3,12 @@ import type { LineEdge } from '../geometry/measuredLine';
 import {
   computeMetersPerLngDegree,
   METERS_PER_LAT_DEGREE,
-  type Coordinate,
+  type Position,
 } from '../geometry/position';
 import { LANE_MATCH_DISTANCE_M } from '../limits';
-import type { LaneIndex } from './laneIndex';
+import type { LaneEdge } from './laneIndex';
+
+const SQUARED_MATCH_DISTANCE = LANE_MATCH_DISTANCE_M ** 2;
 
 /** The part of a route edge, in metres from its start, within the match distance of a lane edge. */
 export interface LaneOverlap {
@@ -23,29 +25,20 @@ interface LocalVertex {
   y: number;
 }
 
-export function findLaneOverlaps(routeEdge: LineEdge, laneIndex: LaneIndex): LaneOverlap[] {
+export function findLaneOverlaps(routeEdge: LineEdge, laneEdges: LaneEdge[]): LaneOverlap[] {
   const { start, end, lengthM } = routeEdge;
   const metersPerLngDegree = computeMetersPerLngDegree((start.lat + end.lat) / 2);
   const directionEast = ((end.lng - start.lng) * metersPerLngDegree) / lengthM;
   const directionNorth = ((end.lat - start.lat) * METERS_PER_LAT_DEGREE) / lengthM;
 
-  function projectVertex(coordinate: Coordinate): LocalVertex {
-    const northM = (coordinate[0] - start.lat) * METERS_PER_LAT_DEGREE;
-    const eastM = (coordinate[1] - start.lng) * metersPerLngDegree;
+  function projectVertex(vertex: Position): LocalVertex {
+    const northM = (vertex.lat - start.lat) * METERS_PER_LAT_DEGREE;
+    const eastM = (vertex.lng - start.lng) * metersPerLngDegree;
     return {
       x: eastM * directionEast + northM * directionNorth,
       y: northM * directionEast - eastM * directionNorth,
     };
   }
-
-  const latMargin = LANE_MATCH_DISTANCE_M / METERS_PER_LAT_DEGREE;
-  const lngMargin = LANE_MATCH_DISTANCE_M / metersPerLngDegree;
-  const laneEdges = laneIndex.findEdges({
-    west: Math.min(start.lng, end.lng) - lngMargin,
-    south: Math.min(start.lat, end.lat) - latMargin,
-    east: Math.max(start.lng, end.lng) + lngMargin,
-    north: Math.max(start.lat, end.lat) + latMargin,
-  });
 
   const overlaps: LaneOverlap[] = [];
   for (const laneEdge of laneEdges) {
@@ -55,6 +48,7 @@ export function findLaneOverlaps(routeEdge: LineEdge, laneIndex: LaneIndex): Lan
     if (gapM >= LANE_MATCH_DISTANCE_M) continue;
 
     const startM = Math.max(0, findMatchLimit(from, to, -1));
+    if (startM >= lengthM) continue;
     const endM = Math.min(lengthM, findMatchLimit(from, to, 1));
     if (startM >= endM) continue;
 
@@ -75,11 +69,11 @@ function findMatchLimit(from: LocalVertex, to: LocalVertex, direction: -1 | 1): 
   const deltaY = to.y - from.y;
   let fraction = direction * deltaX > 0 ? 1 : 0;
   if (deltaY !== 0) {
-    const cosine = deltaX / Math.hypot(deltaX, deltaY);
+    const cosine = deltaX / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     const farthestY = direction * Math.sign(deltaY) * cosine * LANE_MATCH_DISTANCE_M;
     fraction = Math.min(1, Math.max(0, (farthestY - from.y) / deltaY));
   }
   const centerY = from.y + fraction * deltaY;
-  const halfChordM = Math.sqrt(Math.max(0, LANE_MATCH_DISTANCE_M ** 2 - centerY ** 2));
+  const halfChordM = Math.sqrt(Math.max(0, SQUARED_MATCH_DISTANCE - centerY * centerY));
   return from.x + fraction * deltaX + direction * halfChordM;
 }
