@@ -15,7 +15,9 @@ const JUNCTIONS = {
   northQuay: [0, 110], southQuay: [0, -110],
   nw4: [-3100, 2500], n4: [250, 3400], ne4: [3100, 2900],
   sw4: [-3200, -2500], s4: [-450, -3400], se4: [2700, -2900],
-  weaverEnd: [-2000, 480], westGate: [-640, 480], eastGate: [700, 480], stationEnd: [2000, 480],
+  weaverEnd: [-2000, 480], westGate: [-640, 480], stationEnd: [2000, 480],
+  millRaceTop: [-1445, 480], millRaceFoot: [-1420, 110], canalTop: [1450, 480], canalFoot: [1400, 110],
+  parkStreetFoot: [-1130, 480], tramStreetFoot: [1150, 480],
 } satisfies Record<string, Offset>;
 
 export interface Road {
@@ -38,8 +40,10 @@ const BRIDGE = { bridge: 'yes', layer: '1' };
 
 export const MAIN_ROADS: Road[] = [
   createRoad('Weaver Street', NO_LANE, ['weaverEnd', 'westGate']),
-  createRoad('High Street', NO_LANE, ['westGate', 'eastGate']),
-  createRoad('Station Road', NO_LANE, ['eastGate', 'stationEnd']),
+  createRoad('High Street', NO_LANE, ['westGate', 'tramStreetFoot']),
+  createRoad('Station Road', PAINTED_LANE, ['tramStreetFoot', 'stationEnd']),
+  createRoad('Park Street', PAINTED_LANE, ['parkStreetFoot', 'nw1']),
+  createRoad('Tram Street', PAINTED_LANE, ['ne1', 'tramStreetFoot']),
   createRoad('North Quay', CYCLE_TRACK, ['wnw3', 'ene3']),
   createRoad('South Quay', SIGNED_ROUTE, ['wsw3', 'ese3']),
   createRoad('Castle Wall', SIGNED_ROUTE, ['wnw1', 'nw1', 'n1', 'ne1', 'ene1']),
@@ -61,6 +65,10 @@ export const MAIN_ROADS: Road[] = [
   createRoad('Abbey Bridge', { ...NO_LANE, ...BRIDGE }, ['ene1', 'ese1']),
   createRoad('Union Bridge', { ...PAINTED_LANE, ...BRIDGE }, ['ene2', 'ese2']),
   createRoad('Harbour Bridge', { ...NO_LANE, ...BRIDGE }, ['ene3', 'ese3']),
+  createRoad('Mill Race', SIGNED_ROUTE, ['millRaceTop', 'millRaceFoot']),
+  createRoad('Canal Street', PAINTED_LANE, ['canalFoot', 'canalTop']),
+  createRoad('Vineyard Path', CYCLE_PATH, ['sw2', 's3']),
+  createRoad('Orchard Path', CYCLE_PATH, ['sw3', 's2']),
   createRoad('Lakeside Path', CYCLE_PATH, ['nw2', 'n1']),
   createRoad('Meadow Path', CYCLE_PATH, ['se1', 'ese2']),
 ];

@@ -3,26 +3,19 @@ import type { Offset } from '@pedalane/server/test/osmFixture';
 import range from 'lodash/range.js';
 import sortedUniqBy from 'lodash/sortedUniqBy.js';
 
+import { BLOCK_DEPTH_M, createGridStreets } from './districtGrid';
 import {
-  closeRing,
   computeAngleRad,
   computeCentroid,
   computeDistanceToSegmentM,
   computeLengthM,
-  computeNoise,
   findIntersections,
   interpolateOffset,
   listSegments,
-  transformOffset,
   type Segment,
 } from './geometry';
-import { DISTRICTS, MAIN_ROADS, type District } from './layout';
+import { DISTRICTS, MAIN_ROADS } from './layout';
 
-const BLOCK_DEPTH_M = 123;
-const BLOCK_LENGTH_M = 190;
-const GRID_LINE_INDEXES = range(-20, 21);
-const GRID_RADIUS_M = 3000;
-const MIN_STREET_LENGTH_M = 150;
 const VERTEX_SPACING_M = 60;
 
 const NAME_STEMS = `Acorn Alder Almond Anchor Apple Archer Aspen Baker Barley Beacon Beech Birch
@@ -43,7 +36,7 @@ export function createStreets(): Street[] {
   const mainStreets = MAIN_ROADS.flatMap(({ vertices, tags }) =>
     listSegments(vertices).map((segment) => ({ segment, tags })),
   );
-  const sideStreets = DISTRICTS.flatMap(createStreetGrid)
+  const sideStreets = DISTRICTS.flatMap(createGridStreets)
     .filter((segment) => !mainStreets.some((main) => runsAlong(segment, main.segment)))
     .map((segment, index) => ({ segment, tags: createSideStreetTags(index) }));
   return [...mainStreets, ...sideStreets];
@@ -62,40 +55,6 @@ export function listVertices(segment: Segment, streets: Street[] = []): Offset[]
   );
 }
 
-function createStreetGrid({ corners }: District): Segment[] {
-  const edges = listSegments(closeRing(corners));
-  const [firstEdge] = edges;
-  if (!firstEdge) return [];
-  const blockLengthM = BLOCK_LENGTH_M * (0.8 + 0.6 * computeNoise(computeCentroid(corners)));
-  const gridLines = GRID_LINE_INDEXES.flatMap((index): Segment[] => {
-    const [x, y] = [(index + 0.5) * blockLengthM, index * BLOCK_DEPTH_M];
-    return [
-      [
-        [-GRID_RADIUS_M, y],
-        [GRID_RADIUS_M, y],
-      ],
-      [
-        [x, -GRID_RADIUS_M],
-        [x, GRID_RADIUS_M],
-      ],
-    ];
-  });
-  const alignOffset = (offset: Offset): Offset =>
-    transformOffset(offset, firstEdge[0], computeAngleRad(firstEdge));
-  return gridLines
-    .map(([start, end]) => clipSegment([alignOffset(start), alignOffset(end)], edges))
-    .filter((segment) => computeLengthM(segment) > MIN_STREET_LENGTH_M);
-}
-
-/** The result has length 0 when `segment` misses the convex polygon of `edges`. */
-function clipSegment(segment: Segment, edges: Segment[]): Segment {
-  const fractions = findIntersections(segment, edges);
-  return [
-    interpolateOffset(segment, fractions.at(0) ?? 0),
-    interpolateOffset(segment, fractions.at(-1) ?? 0),
-  ];
-}
-
 function runsAlong(segment: Segment, mainSegment: Segment): boolean {
   const isParallel =
     Math.abs(Math.sin(computeAngleRad(segment) - computeAngleRad(mainSegment))) < 0.2;
@@ -110,7 +69,7 @@ function createSideStreetTags(index: number): OsmTags {
     highway: 'residential',
     name: STREET_NAMES[index] ?? '',
     ...(index % 9 === 4 && { oneway: index % 2 === 0 ? 'yes' : '-1' }),
-    ...(index % 23 === 11 && { cycleway: 'lane' }),
-    ...(index % 29 === 20 && { lcn: 'yes' }),
+    ...(index % 23 === 22 && { cycleway: 'lane' }),
+    ...(index % 29 === 28 && { lcn: 'yes' }),
   };
 }

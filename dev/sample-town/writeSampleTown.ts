@@ -6,6 +6,7 @@ import type { OsmTags } from '@pedalane/server/osm-import/types';
 import { OsmFixture, type Offset } from '@pedalane/server/test/osmFixture';
 
 import { createBuildings } from './buildings';
+import { createMiddleBlock } from './districtGrid';
 import {
   closeRing,
   computeCentroid,
@@ -14,12 +15,16 @@ import {
   createRectangle,
   listSegments,
 } from './geometry';
-import { DISTRICTS, NATURAL_AREAS, PARKS, TOWN_NAME } from './layout';
+import { DISTRICTS, NATURAL_AREAS, PARKS, TOWN_NAME, type District } from './layout';
 import { CATEGORY_TAGS, LANDMARKS, NEARBY_POINTS, SAMPLE_TRIP, STATIONS } from './places';
 import { TOWN_CENTER, warpOffset } from './projection';
 import { createStreets, listVertices, type Street } from './streets';
 
 const RIVER_SIZE_M: Offset = [12_000, 150];
+const GARDENS = DISTRICTS.map((district) => ({
+  name: `${district.name} Gardens`,
+  corners: createMiddleBlock(district),
+}));
 
 /** Every `interval`th building has such a point. Its name starts with the name of its street. */
 const SCATTERED_POINTS: { category: PointCategory; interval: number; nameSuffix?: string }[] = [
@@ -49,7 +54,9 @@ export async function writeSampleTown(outputDirectory: string): Promise<string> 
 
 function addLandscape(town: OsmFixture): void {
   addArea(town, createRectangle([0, 0], RIVER_SIZE_M, 0), { natural: 'water', name: 'River Wren' });
-  for (const { name, corners } of PARKS) addArea(town, corners, { leisure: 'park', name });
+  for (const { name, corners } of [...PARKS, ...GARDENS]) {
+    addArea(town, corners, { leisure: 'park', name });
+  }
   for (const { center, radiusM, tags } of NATURAL_AREAS) {
     addArea(town, createIrregularCircle(center, radiusM), tags);
   }
@@ -58,7 +65,7 @@ function addLandscape(town: OsmFixture): void {
 function addBuildings(town: OsmFixture, streets: Street[]): void {
   const buildings = streets
     .flatMap((street) => createBuildings(street, streets))
-    .filter(({ corners }) => isInDistrict(computeCentroid(corners)));
+    .filter(({ corners }) => isBuildingLand(computeCentroid(corners)));
 
   for (const [index, { corners, tags }] of buildings.entries()) {
     const point = SCATTERED_POINTS.find(({ interval }) => index % interval === 0);
@@ -73,8 +80,9 @@ function addBuildings(town: OsmFixture, streets: Street[]): void {
   }
 }
 
-function isInDistrict(offset: Offset): boolean {
-  return DISTRICTS.some(({ corners }) => containsOffset(corners, offset));
+function isBuildingLand(offset: Offset): boolean {
+  const isInside = ({ corners }: District): boolean => containsOffset(corners, offset);
+  return DISTRICTS.some(isInside) && !GARDENS.some(isInside);
 }
 
 function addPlaces(town: OsmFixture): void {

@@ -1,0 +1,10 @@
+import { defineProject } from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'dev',
+    globalSetup: '../server/test/globalSetup.ts',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
