@@ -13,7 +13,7 @@ import { PressTarget } from './PressTarget';
 const ICON_SIZE = 20;
 const heights = { small: MIN_TOUCH_TARGET, medium: 50, large: 56 };
 
-type Variant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary' | 'text';
+type Variant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary' | 'onDanger' | 'text';
 
 const variantColors: Record<Variant | 'disabled', { background?: ColorName; content: ColorName }> =
   {
@@ -21,6 +21,7 @@ const variantColors: Record<Variant | 'disabled', { background?: ColorName; cont
     secondary: { background: 'accentTint', content: 'accent' },
     danger: { background: 'dangerFill', content: 'onFill' },
     dangerSecondary: { background: 'dangerTint', content: 'danger' },
+    onDanger: { background: 'onFill', content: 'dangerFill' },
     text: { content: 'accent' },
     disabled: { background: 'neutralTint', content: 'neutral' },
   };
