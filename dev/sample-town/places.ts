@@ -50,10 +50,18 @@ export const LANDMARKS = {
 
 /** One point of each category, within 400 m of `SAMPLE_TRIP.origin`. */
 export const NEARBY_POINTS: Record<PointCategory, SamplePlace> = {
-  bikeShare: createPlace('Weaver Street West', [-1420, 495], CATEGORY_TAGS.bikeShare),
-  guardedParking: createPlace('Millside Cycle Garage', [-1560, 615], CATEGORY_TAGS.guardedParking),
+  bikeShare: createPlace(
+    'Weaver Street West',
+    [-1420, 495],
+    createPointTags('bikeShare', '21 Weaver Street'),
+  ),
+  guardedParking: createPlace(
+    'Millside Cycle Garage',
+    [-1560, 615],
+    createPointTags('guardedParking', '40 Linden Boulevard'),
+  ),
   rack: createPlace('Millside Baths', [-1460, 345], CATEGORY_TAGS.rack),
-  repair: createPlace('Spoke & Spanner', [-1350, 372], CATEGORY_TAGS.repair),
+  repair: createPlace('Spoke & Spanner', [-1350, 372], createPointTags('repair', '6 Mill Race')),
   store: createPlace('Wren Cycles', [-1400, 712], CATEGORY_TAGS.store),
   fuelAir: createPlace('Boulevard Fuel', [-1635, 270], CATEGORY_TAGS.fuelAir),
 };
@@ -72,6 +80,10 @@ export const STATIONS = [
 
 function createPlace(name: string, offset: Offset, tags: OsmTags): SamplePlace {
   return { name, position: getTownPosition(offset), offset, tags: { ...tags, name } };
+}
+
+function createPointTags(category: PointCategory, address: string): OsmTags {
+  return { ...CATEGORY_TAGS[category], ...createAddressTags(address) };
 }
 
 function createAddress(name: string, offset: Offset): SamplePlace {

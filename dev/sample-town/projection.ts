@@ -2,7 +2,7 @@ import { offsetPosition, type Position } from '@pedalane/core';
 import type { Offset } from '@pedalane/server/test/osmFixture';
 
 /** Farmland, so that Google's map shows no other town under ours on a phone. */
-export const TOWN_CENTER: Position = { lat: 52.48, lng: 5.62 };
+export const TOWN_CENTER: Position = { lat: 48.22, lng: 1.72 };
 
 /**
  * The town is laid out with straight lines, and the river along the x axis. This function bends
