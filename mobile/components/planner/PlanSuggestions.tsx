@@ -22,9 +22,12 @@ export function PlanSuggestions({ riderPosition }: { riderPosition: Position | n
   const access = useLocationAccess() ?? 'precise';
   const planRouteTo = usePlanRouteTo();
   const hasRecents = useRecentDestinations().places.length > 0;
-  const hasLocationNotice = access !== 'precise' && includesCurrentLocation(plan);
+  const locationNotice = access !== 'precise' && includesCurrentLocation(plan) && (
+    <LocationNotice access={access} />
+  );
 
-  if (!hasRecents && !hasLocationNotice) {
+  if (plan.origin && plan.destination) return locationNotice;
+  if (!hasRecents && !locationNotice) {
     return (
       <View style={styles.intro}>
         <AppText role="heading" variant="title">
@@ -38,7 +41,7 @@ export function PlanSuggestions({ riderPosition }: { riderPosition: Position | n
   }
   return (
     <>
-      {hasLocationNotice && <LocationNotice access={access} />}
+      {locationNotice}
       <View style={styles.recents}>
         <RecentDestinations
           maxCount={MAX_RECENT_COUNT}

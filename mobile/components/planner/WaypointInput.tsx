@@ -1,5 +1,5 @@
 import { SEARCH_QUERY_LENGTH } from '@pedalane/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +25,7 @@ export function WaypointInput({
 }: WaypointInputProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const [initialText] = useState(text);
   return (
     <View style={styles.row}>
       <TextInput
@@ -37,7 +38,7 @@ export function WaypointInput({
         maxLength={SEARCH_QUERY_LENGTH.max}
         maxFontSizeMultiplier={2}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={text !== '' && text === initialText}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
