@@ -1,3 +1,6 @@
+import memoize from 'lodash/memoize.js';
+
+import { matchWord, type WordMatch } from './ranking/matchWord';
 import { parseNumbers } from './text/houseNumbers';
 import { classifyWord, type WordClass } from './text/wordClasses';
 import { splitWords } from './text/words';
@@ -10,6 +13,8 @@ export interface QueryWord {
   wordClass: WordClass;
   /** The last word may be incomplete. */
   isLast: boolean;
+  /** Memoised, because the candidates of one query share most of their words. */
+  matchWord: (word: string) => WordMatch | undefined;
 }
 
 export interface SearchQuery {
@@ -23,13 +28,18 @@ export interface SearchQuery {
 export function parseQuery(queryText: string): SearchQuery {
   const texts = splitWords(queryText).slice(0, MAX_WORD_COUNT);
   return {
-    words: texts.map((text, index) => ({
-      text,
-      wordClass: classifyWord(text),
-      isLast: index === texts.length - 1,
-    })),
+    words: texts.map((text, index) => createQueryWord(text, index === texts.length - 1)),
     phrases: new Map(listPhrases(texts).map((phrase) => [phrase.join(''), phrase])),
     numbers: parseNumbers(texts),
+  };
+}
+
+function createQueryWord(text: string, isLast: boolean): QueryWord {
+  return {
+    text,
+    wordClass: classifyWord(text),
+    isLast,
+    matchWord: memoize((word: string) => matchWord({ text, isLast }, word)),
   };
 }
 

@@ -2,13 +2,14 @@ import { computeMetersPerLngDegree, METERS_PER_LAT_DEGREE, type Position } from 
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
-import { listRingFilters } from './index/filters';
+import { listScopeFilters } from './index/filters';
 import type { PlaceRow } from './index/placeRow';
 import { DISTANCE_WEIGHT } from './ranking/costs';
 
-/** For each filter. These two limits keep the work of a search independent of the data's size. */
-const MAX_SCANNED_ROW_COUNT = 500;
-const MAX_CANDIDATE_COUNT = 30;
+/** For each filter. */
+const CANDIDATE_COUNT = 24;
+/** For each filter and scope. */
+const MAX_SCANNED_ROW_COUNT = 600;
 
 const MAX_ADDRESS_DISTANCE_M = 75;
 
@@ -20,7 +21,7 @@ export interface CandidateAddress extends Position {
   town: string | null;
 }
 
-export interface Candidate extends Omit<PlaceRow, 'terms'> {
+export interface Candidate extends Omit<PlaceRow, 'id' | 'terms'> {
   /** The addresses of a street that have one of the requested numbers. */
   addresses: CandidateAddress[];
 }
@@ -31,14 +32,14 @@ interface CandidateRequest {
   position?: Position;
 }
 
-/** Returns the nearest and most important places that pass each of the `filters`. */
+/**
+ * Returns the nearest and most important places that pass each of the `filters`. Each is tried in the
+ * narrowest scope first, so the work for a common word does not grow with the data.
+ */
 export async function findCandidates(
   database: Database,
   { filters, numbers, position }: CandidateRequest,
 ): Promise<Candidate[]> {
-  const rings = position ? listRingFilters(position).map((ring) => ` & ${ring}`) : [''];
-  // The rings are scanned in order, and only until the limit is reached. `materialized` hides that
-  // limit from the planner, which would otherwise expect a sequential scan to reach it sooner.
   const { rows } = await sql<Candidate>`
     select result_type, label, secondary_label, lat, lng, importance, spellings, context, (
       select coalesce(json_agg(json_build_object(
@@ -46,29 +47,34 @@ export async function findCandidates(
         'town', town, 'lat', ST_Y(location), 'lng', ST_X(location)
       )), '[]')
       from search_addresses
-      where street_id = candidates.id and number = any(${numbers}::integer[])
+      where street_id = id and number = any(${numbers}::integer[])
     ) as addresses
-    from (
-      select distinct on (id) best.*
-      from unnest(${filters}::text[]) filter, lateral (
-        select * from (
-          select matches.*
-          from unnest(${rings}::text[]) ring, lateral (
-            with matches as materialized (
-              select id, result_type, label, secondary_label, lat, lng, importance, spellings, context
-              from search_places where terms @@ (select (filter || ring)::tsquery)
-            )
-            select * from matches
-          ) matches
-          limit ${MAX_SCANNED_ROW_COUNT}
-        ) scanned
-        order by ${computeDistanceCost(position)} - importance, id
-        limit ${MAX_CANDIDATE_COUNT}
-      ) best
-      order by id
-    ) candidates
+    from search_places
+    where id = any(array(
+      select unnest(coalesce(
+        (
+          select ids from unnest(${listScopeFilters(position)}::tsquery[]) scope,
+            lateral (${selectBestIds(sql`terms @@ filter and terms @@ scope`, position)}) best
+          where cardinality(ids) = ${CANDIDATE_COUNT} limit 1
+        ),
+        (${selectBestIds(sql`terms @@ filter`, position)})
+      ))
+      from unnest(${filters}::tsquery[]) filter
+    ))
+    order by id
   `.execute(database);
   return rows;
+}
+
+/** `materialized` hides the limit from the planner, which would expect a sequential scan to reach it. */
+function selectBestIds(condition: RawBuilder<boolean>, position?: Position): RawBuilder<unknown> {
+  return sql`
+    with matches as materialized (select id, lat, lng, importance from search_places where ${condition})
+    select array_agg(id) as ids from (
+      select id from (select * from matches limit ${MAX_SCANNED_ROW_COUNT}) scanned
+      order by ${computeDistanceCost(position)} - importance, id limit ${CANDIDATE_COUNT}
+    ) best
+  `;
 }
 
 function computeDistanceCost(position?: Position): RawBuilder<number> {

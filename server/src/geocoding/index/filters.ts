@@ -1,18 +1,21 @@
 import type { Position } from '@pedalane/core';
 
-import type { QueryWord, SearchQuery } from '../parseQuery';
+import type { SearchQuery } from '../parseQuery';
 import { parseNumbers } from '../text/houseNumbers';
+import { isNegligible } from '../text/wordClasses';
 import { isNumber } from '../text/words';
 import {
   CELL_SIZES_DEG,
   createCellTerm,
   createContextTerm,
   createHouseNumberTerm,
+  createImportanceTerm,
   createNameTerm,
+  IMPORTANCE_THRESHOLDS,
   listSynonymTerms,
   listTypoTerms,
   listWholeNameTerms,
-  PROMINENT_TERM,
+  PROMINENT_IMPORTANCE,
 } from './terms';
 
 // A filter is the text of a tsquery. Each filter selects a bounded number of candidates, so a narrow
@@ -20,35 +23,34 @@ import {
 
 /** Selects the places that have every word of `query`, and those whose whole name is in it. */
 export function listExactFilters(query: SearchQuery): string[] {
-  const requiredWords = query.words.filter((word) => word.isLast || word.wordClass !== 'particle');
-  const everyWordFilter = requireWords(requiredWords, listNameTerms);
+  const nameFilter = requireInName(query);
   const wholeNameFilter = requireAny([...query.phrases.values()].flatMap(listWholeNameTerms));
+  const properWords = listProperWords(query);
   return [
-    everyWordFilter,
-    requireAll([everyWordFilter, PROMINENT_TERM]),
+    nameFilter,
+    requireAll([nameFilter, createImportanceTerm(PROMINENT_IMPORTANCE)]),
     wholeNameFilter,
     ...narrowByHouseNumber([wholeNameFilter], query),
+    ...(properWords.length > 1 ? [requireInNameOrContext(properWords, listNameTerms)] : []),
   ];
 }
 
 /** Selects the places that have every proper word of `query`, each with up to one typo. */
 export function listTypoFilters(query: SearchQuery): string[] {
-  const words = query.words.filter((word) => word.wordClass === 'proper' && !isNumber(word.text));
+  const words = listProperWords(query).filter((word) => !isNumber(word));
   if (words.length === 0) return [];
 
-  const everyWordFilter = requireWords(words, listNameAndTypoTerms);
+  const everyWordFilter = requireInNameOrContext(words, listNameAndTypoTerms);
   // The later words of an address may name a state or a country, which the index lacks.
-  const firstWordFilter = requireWords(words.slice(0, 1), listNameAndTypoTerms);
+  const firstWordFilter = requireInNameOrContext(words.slice(0, 1), listNameAndTypoTerms);
   return [everyWordFilter, ...narrowByHouseNumber([everyWordFilter, firstWordFilter], query)];
 }
 
-/** Divides the world into rings around `position`, and returns their filters, innermost first. */
-export function listRingFilters(position: Position): string[] {
-  const squares = CELL_SIZES_DEG.map((cellSizeDeg) => requireNearestCells(position, cellSizeDeg));
-  const rings = squares.map((square, index) =>
-    index === 0 ? square : `${square} & !${squares[index - 1]}`,
-  );
-  return [...rings, `!${squares.at(-1)}`];
+/** Returns ever wider squares around `position`, or ever lower importance when there is none. */
+export function listScopeFilters(position?: Position): string[] {
+  return position
+    ? CELL_SIZES_DEG.map((cellSizeDeg) => requireNearestCells(position, cellSizeDeg))
+    : IMPORTANCE_THRESHOLDS.map(createImportanceTerm);
 }
 
 function requireNearestCells({ lat, lng }: Position, cellSizeDeg: number): string {
@@ -59,17 +61,34 @@ function requireNearestCells({ lat, lng }: Position, cellSizeDeg: number): strin
   return requireAny(corners.map((corner) => createCellTerm(corner, cellSizeDeg)));
 }
 
+function listProperWords({ words }: SearchQuery): string[] {
+  return words.filter((word) => word.wordClass === 'proper').map((word) => word.text);
+}
+
+/** Each word is in the name or a house number. Riders add articles, so only a last one counts. */
+function requireInName({ words }: SearchQuery): string {
+  const requiredWords = words.filter(({ text, isLast }) => isLast || !isNegligible(text));
+  const canHaveHouseNumber = requiredWords.some(({ text }) => !isNumber(text));
+  const wordFilters = requiredWords.map(({ text, wordClass, isLast }) => {
+    if (wordClass !== 'proper' && !isLast) return requireAny(listSynonymTerms(text));
+    const houseNumberTerms = canHaveHouseNumber ? listHouseNumberTerms(text) : [];
+    return requireAny([...listNameTerms(text), ...houseNumberTerms]);
+  });
+  return requireAll(wordFilters);
+}
+
 /** Each word is in the name, in the context or a house number, and at least one is in the name. */
-function requireWords(words: QueryWord[], listTerms: (word: string) => string[]): string {
-  const wordFilters = words.map(({ text }) =>
-    requireAny([
-      ...listTerms(text),
-      createContextTerm(text),
-      ...parseNumbers([text]).map(createHouseNumberTerm),
-    ]),
+function requireInNameOrContext(words: string[], listTerms: (word: string) => string[]): string {
+  const nameFilter = requireAny(words.flatMap(listTerms));
+  if (words.length === 1) return nameFilter;
+  const wordFilters = words.map((word) =>
+    requireAny([...listTerms(word), createContextTerm(word), ...listHouseNumberTerms(word)]),
   );
-  const nameFilter = requireAny(words.flatMap(({ text }) => listTerms(text)));
-  return words.length === 1 ? nameFilter : requireAll([...wordFilters, nameFilter]);
+  return requireAll([...wordFilters, nameFilter]);
+}
+
+function listHouseNumberTerms(word: string): string[] {
+  return parseNumbers([word]).map(createHouseNumberTerm);
 }
 
 function narrowByHouseNumber(filters: string[], { numbers }: SearchQuery): string[] {

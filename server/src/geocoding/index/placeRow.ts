@@ -1,24 +1,26 @@
 import type { GeocodeResult } from '@pedalane/core';
+import memoize from 'lodash/memoize.js';
 
 import { listSpellings } from '../text/spellings';
+import { classifyWord } from '../text/wordClasses';
 import { isNumber } from '../text/words';
 import {
   CELL_SIZES_DEG,
   createCellTerm,
   createContextTerm,
   createHouseNumberTerm,
+  createImportanceTerm,
   createNameTerm,
+  IMPORTANCE_THRESHOLDS,
   listSynonymTerms,
   listTypoTerms,
   listWholeNameTerms,
   MAX_PREFIX_LENGTH,
-  PROMINENT_TERM,
 } from './terms';
-
-const MIN_PROMINENT_IMPORTANCE = 0.7;
 
 /** Anything that is found by its name. An address is found through its street. */
 export interface Place extends GeocodeResult {
+  id: string;
   alternativeNames: string[];
   /** What riders type beside the name: street, districts, town and postcodes. */
   contextNames: string[];
@@ -28,8 +30,9 @@ export interface Place extends GeocodeResult {
   importance: number;
 }
 
-/** A row of `search_places`, without its key. */
+/** A row of `search_places`. */
 export interface PlaceRow extends GeocodeResult {
+  id: string;
   importance: number;
   spellings: string[];
   /** Normalised words, joined by spaces. */
@@ -37,23 +40,30 @@ export interface PlaceRow extends GeocodeResult {
   terms: string;
 }
 
-export function createPlaceRow(place: Place): PlaceRow {
-  const { alternativeNames, contextNames, numbers, ...columns } = place;
-  const spellings = listSpellings([place.label, ...alternativeNames]);
-  const contextWords = listDistinctWords(listSpellings(contextNames));
-  const terms = [
-    ...listDistinctWords(spellings).flatMap(listNameWordTerms),
-    ...spellings.flatMap((spelling) => listWholeNameTerms(spelling.split(' '))),
-    ...contextWords.flatMap(listContextWordTerms),
-    ...numbers.map(createHouseNumberTerm),
-    ...CELL_SIZES_DEG.map((cellSizeDeg) => createCellTerm(place, cellSizeDeg)),
-    ...(place.importance >= MIN_PROMINENT_IMPORTANCE ? [PROMINENT_TERM] : []),
-  ];
-  return { ...columns, spellings, context: contextWords.join(' '), terms: terms.join(' ') };
+export function createPlaceRows(places: Place[]): PlaceRow[] {
+  // Neighbouring places share most of their words.
+  const formatContext = memoize((name: string) => listSpellings([name]).join(' '));
+  const formatNameTerms = memoize((word: string) => listNameWordTerms(word).join(' '));
+  const formatContextTerms = memoize((word: string) => listContextWordTerms(word).join(' '));
+
+  return places.map(({ alternativeNames, contextNames, numbers, ...place }) => {
+    const spellings = listSpellings([place.label, ...alternativeNames]);
+    const contextWords = listDistinctWords(contextNames.map(formatContext));
+    const thresholds = IMPORTANCE_THRESHOLDS.filter((threshold) => place.importance >= threshold);
+    const terms = [
+      ...listDistinctWords(spellings).map(formatNameTerms),
+      ...spellings.flatMap((spelling) => listWholeNameTerms(spelling.split(' '))),
+      ...contextWords.map(formatContextTerms),
+      ...numbers.map(createHouseNumberTerm),
+      ...CELL_SIZES_DEG.map((cellSizeDeg) => createCellTerm(place, cellSizeDeg)),
+      ...thresholds.map(createImportanceTerm),
+    ];
+    return { ...place, spellings, context: contextWords.join(' '), terms: terms.join(' ') };
+  });
 }
 
-function listDistinctWords(spellings: string[]): string[] {
-  return [...new Set(spellings.flatMap((spelling) => spelling.split(' ')))];
+function listDistinctWords(texts: string[]): string[] {
+  return [...new Set(texts.join(' ').match(/\S+/g))];
 }
 
 function listNameWordTerms(word: string): string[] {
@@ -62,7 +72,9 @@ function listNameWordTerms(word: string): string[] {
 }
 
 function listContextWordTerms(word: string): string[] {
-  return (isNumber(word) ? [word] : listPrefixes(word)).map(createContextTerm);
+  if (classifyWord(word) !== 'proper') return [];
+  const prefixes = isNumber(word) ? [] : listPrefixes(word).slice(1);
+  return [...new Set([word, ...prefixes].map(createContextTerm))];
 }
 
 function listPrefixes(word: string): string[] {

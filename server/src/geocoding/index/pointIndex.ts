@@ -1,10 +1,10 @@
 import type { Point } from '@pedalane/core';
-import chunk from 'lodash/chunk.js';
 import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
 
 import type { Database } from '../../database/connection';
 import { joinLabelParts } from '../labels';
-import { createPlaceRow, type PlaceRow } from './placeRow';
+import { createPlaceRows, type Place } from './placeRow';
 
 const BATCH_POINT_COUNT = 2000;
 /** A point takes its town from the nearest street within this distance. */
@@ -56,7 +56,7 @@ async function replaceEntries(database: Database, pointIds: string[]): Promise<v
     left join search_places street on street.id = segment.street_id
     where points.id = any(${pointIds}) and status = 'active' and points.name <> ''
   `.execute(database);
-  const rows = points.map((point) => ({ id: point.id, ...createPointRow(point) }));
+  const rows = createPlaceRows(points.map(convertToPlace));
 
   await sql`delete from search_places where id = any(${pointIds})`.execute(database);
   await sql`
@@ -70,10 +70,11 @@ async function replaceEntries(database: Database, pointIds: string[]): Promise<v
   `.execute(database);
 }
 
-function createPointRow(point: LocatedPoint): PlaceRow {
-  const { category, name, address, lat, lng } = point;
+function convertToPlace(point: LocatedPoint): Place {
+  const { id, category, name, address, lat, lng } = point;
   const isBusiness = category === 'store' || category === 'repair' || category === 'fuelAir';
-  return createPlaceRow({
+  return {
+    id,
     resultType: category,
     label: name,
     secondaryLabel: joinLabelParts([address || point.district, point.town]),
@@ -83,5 +84,5 @@ function createPointRow(point: LocatedPoint): PlaceRow {
     contextNames: [address, point.streetContext ?? ''],
     numbers: [],
     importance: isBusiness ? BUSINESS_IMPORTANCE : FACILITY_IMPORTANCE,
-  });
+  };
 }

@@ -7,14 +7,21 @@ import { getFullForms, selectCoreWords, splitCompound } from '../text/wordClasse
 // Terms are cast, never parsed by a text search configuration, so no locale affects them. Words hold
 // only letters and digits, so they need no escaping.
 
-export const MAX_PREFIX_LENGTH = 8;
+export const MAX_PREFIX_LENGTH = 7;
+const MAX_CONTEXT_PREFIX_LENGTH = 5;
 const MAX_WHOLE_NAME_LENGTH = 40;
 
 /** The sides of the grid cells by which a search widens around the rider. */
-export const CELL_SIZES_DEG = [0.02, 0.12, 0.72];
+export const CELL_SIZES_DEG = [0.005, 0.03, 0.3];
 
-/** Marks the places that riders look for from far away. */
-export const PROMINENT_TERM = "'*'";
+/** Riders look for places of this importance from far away. */
+export const PROMINENT_IMPORTANCE = 0.7;
+/** The steps by which a search without a position widens. The last two admit larger streets. */
+export const IMPORTANCE_THRESHOLDS = [PROMINENT_IMPORTANCE, 0.6, 0.58];
+
+export function createImportanceTerm(threshold: number): string {
+  return `'>${threshold}'`;
+}
 
 export function createNameTerm(prefix: string): string {
   return `'+${truncateText(prefix, MAX_PREFIX_LENGTH)}'`;
@@ -22,7 +29,7 @@ export function createNameTerm(prefix: string): string {
 
 /** The context of a place is its street, district, town and postcode. */
 export function createContextTerm(prefix: string): string {
-  return `'@${truncateText(prefix, MAX_PREFIX_LENGTH)}'`;
+  return `'@${truncateText(prefix, MAX_CONTEXT_PREFIX_LENGTH)}'`;
 }
 
 export function createHouseNumberTerm(number: number): string {

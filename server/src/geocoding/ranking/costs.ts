@@ -20,6 +20,7 @@ export const UNKNOWN_WORD_COSTS: Record<WordClass, number> = {
   qualifier: 1.5,
   streetType: 1.3,
   particle: 0.3,
+  article: 0.2,
 };
 /** For the unknown words that end a query, together: they may be a state or a flat. */
 export const UNKNOWN_SUFFIX_COST = 1.9;
@@ -32,9 +33,10 @@ export const UNTYPED_WORD_COSTS: Record<WordClass, number> = {
   qualifier: 0.1,
   streetType: 0.01,
   particle: 0.01,
+  article: 0.01,
 };
 
-export const CONTEXT_WORD_COST = 0.2;
+export const CONTEXT_COST = 0.25;
 export const WORD_ORDER_COST = 0.15;
 export const ALTERNATIVE_SPELLING_COST = 0.1;
 export const MISPLACED_SPACE_COST = 0.5;
@@ -44,6 +46,8 @@ export const PARTIAL_HOUSE_NUMBER_COST = 0.9;
 /** When the query has every core word of the name, and again when it has every word. */
 export const WHOLE_NAME_BONUS = 0.45;
 export const ADDRESS_BONUS = 0.6;
+/** For each word of the address's own postcode and district. */
+export const ADDRESS_CONTEXT_BONUS = 0.4;
 
 /** Multiplies ln(1 + distance in km). */
 export const DISTANCE_WEIGHT = 0.25;

@@ -1,6 +1,5 @@
 import type { GeocodeResult } from '@pedalane/core';
 import memoize from 'lodash/memoize.js';
-import minBy from 'lodash/minBy.js';
 
 import { getCountryCode, listCountryWords } from '../countries';
 import { formatAddress, joinLabelParts } from '../labels';
@@ -10,13 +9,13 @@ import { selectCoreWords } from '../text/wordClasses';
 import { isNumber, splitWords } from '../text/words';
 import {
   ADDRESS_BONUS,
+  ADDRESS_CONTEXT_BONUS,
   ALTERNATIVE_SPELLING_COST,
-  CONTEXT_WORD_COST,
+  CONTEXT_COST,
   MISPLACED_SPACE_COST,
 } from './costs';
 import { matchHouseNumber } from './matchHouseNumber';
 import { matchName, type NameMatch, type NameQuery } from './matchName';
-import { matchWord } from './matchWord';
 
 export interface Match extends NameMatch {
   result: GeocodeResult;
@@ -32,30 +31,23 @@ interface Spelling {
 export function matchCandidate(query: SearchQuery, candidate: Candidate): Match[] {
   const { spellings: spellingTexts, context, addresses, importance, ...place } = candidate;
   const spellings = listSpellings(spellingTexts, query);
-  const getContextCost = memoize((word: QueryWord) => {
-    const contextWords = [...context.split(' '), ...listCountryWords(getCountryCode(place))];
-    return CONTEXT_WORD_COST + computeLowestCost(word, contextWords);
-  });
+  const contextWords = [...context.split(' '), ...listCountryWords(getCountryCode(place))];
+  const getContextCost = memoize(
+    (word: QueryWord) => CONTEXT_COST + computeLowestCost(word, contextWords),
+  );
 
-  const addressMatches = addresses.flatMap((address) => {
-    // Two streets of one name in one town are one candidate, whose context covers both.
-    const ownWords = splitWords(joinLabelParts([address.postcode, address.district]));
-    return matchHouseNumber(query.words, address).flatMap(({ cost, remainingWords }) => {
-      const match = matchSpellings(spellings, {
-        words: remainingWords,
-        hasHouseNumber: true,
-        getContextCost: (word) =>
-          ownWords.includes(word.text) ? CONTEXT_WORD_COST / 2 : getContextCost(word),
-      });
+  const addressMatches = addresses.flatMap((address) =>
+    matchHouseNumber(query.words, address).flatMap(({ cost, remainingWords: words }) => {
+      const match = matchSpellings(spellings, { words, hasHouseNumber: true, getContextCost });
       if (!match) return [];
       return {
         result: createAddressResult(place.label, address),
-        importance: importance + ADDRESS_BONUS,
+        importance: importance + computeAddressBonus(address, words, spellingTexts),
         textCost: match.textCost + cost,
         wholeNameBonus: match.wholeNameBonus,
       };
-    });
-  });
+    }),
+  );
 
   const match = matchSpellings(spellings, { ...query, hasHouseNumber: false, getContextCost });
   return match ? [...addressMatches, { ...match, result: place, importance }] : addressMatches;
@@ -82,11 +74,29 @@ function matchSpellings(spellings: Spelling[], query: NameQuery): NameMatch | un
     const match = matchName(query, words);
     return match ? { ...match, textCost: match.textCost + cost } : [];
   });
-  return minBy(matches, (match) => match.textCost - match.wholeNameBonus);
+  if (matches.length === 0) return undefined;
+
+  const textCost = Math.min(...matches.map((match) => match.textCost));
+  const lowestCost = Math.min(...matches.map((match) => match.textCost - match.wholeNameBonus));
+  return { textCost, wholeNameBonus: textCost - lowestCost };
 }
 
 function computeLowestCost(queryWord: QueryWord, words: string[]): number {
-  return Math.min(...words.map((word) => matchWord(queryWord, word)?.cost ?? Infinity));
+  return Math.min(...words.map((word) => queryWord.matchWord(word)?.cost ?? Infinity));
+}
+
+/** Two streets of one name in one town are one candidate, so the address's own context decides. */
+function computeAddressBonus(
+  address: CandidateAddress,
+  words: QueryWord[],
+  spellings: string[],
+): number {
+  const ownWords = splitWords(joinLabelParts([address.postcode, address.district]));
+  const typedWords = words.filter(
+    ({ text, wordClass }) =>
+      wordClass === 'proper' && ownWords.includes(text) && !spellings.join().includes(text),
+  );
+  return ADDRESS_BONUS + ADDRESS_CONTEXT_BONUS * typedWords.length;
 }
 
 function createAddressResult(street: string, address: CandidateAddress): GeocodeResult {

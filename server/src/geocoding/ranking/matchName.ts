@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import type { QueryWord } from '../parseQuery';
-import { classifyWord, selectCoreWords } from '../text/wordClasses';
+import { classifyWord, isNegligible, selectCoreWords } from '../text/wordClasses';
 import { isNumber } from '../text/words';
 import {
   UNKNOWN_HOUSE_NUMBER_COST,
@@ -13,7 +13,7 @@ import {
   WHOLE_NAME_BONUS,
   WORD_ORDER_COST,
 } from './costs';
-import { matchWord, type WordMatch } from './matchWord';
+import type { WordMatch } from './matchWord';
 
 export interface NameMatch {
   /** Does not grow while the rider types more of the name. */
@@ -38,7 +38,7 @@ export function matchName(query: NameQuery, nameWords: string[]): NameMatch | un
   const matches: IndexedMatch[] = [];
   const innerUnknownWords: QueryWord[] = [];
   const trailingUnknownWords: QueryWord[] = [];
-  let contextCost = 0;
+  const contextCosts: number[] = [];
 
   for (const word of query.words) {
     const match = findBestMatch(word, nameWords, matches);
@@ -47,7 +47,7 @@ export function matchName(query: NameQuery, nameWords: string[]): NameMatch | un
     if (match && match.cost <= Math.min(wordContextCost, unknownCost)) {
       matches.push(match);
       innerUnknownWords.push(...trailingUnknownWords.splice(0));
-    } else if (wordContextCost <= unknownCost) contextCost += wordContextCost;
+    } else if (wordContextCost <= unknownCost) contextCosts.push(wordContextCost);
     else trailingUnknownWords.push(word);
   }
   if (matches.length === 0) return undefined;
@@ -64,11 +64,12 @@ export function matchName(query: NameQuery, nameWords: string[]): NameMatch | un
   if (!hasCoreWord && matches.length < query.words.length) return undefined;
   if (hasUnknownName && !hasWholeCore) return undefined;
 
-  const hasWholeName = hasWholeCore && incompleteWords.every(isParticle);
+  const hasWholeName = hasWholeCore && incompleteWords.every(isNegligible);
   return {
     textCost:
       sumBy(matches, 'cost') +
-      contextCost +
+      // A town of three words costs no more than a town of one.
+      Math.max(0, ...contextCosts) +
       computeUnknownCost(innerUnknownWords, trailingUnknownWords, query.hasHouseNumber) +
       sumBy(untypedWords, (word) => UNTYPED_WORD_COSTS[classifyWord(word)]),
     wholeNameBonus: WHOLE_NAME_BONUS * (Number(hasWholeCore) + Number(hasWholeName)),
@@ -81,14 +82,16 @@ function findBestMatch(
   previousMatches: IndexedMatch[],
 ): IndexedMatch | undefined {
   const nextIndex = (previousMatches.at(-1)?.index ?? -1) + 1;
-  const matches = nameWords.flatMap((nameWord, index) => {
-    const match = matchWord(queryWord, nameWord);
-    if (!match || previousMatches.some((previous) => previous.index === index)) return [];
+  let bestMatch: IndexedMatch | undefined;
+  for (const [index, nameWord] of nameWords.entries()) {
+    const match = queryWord.matchWord(nameWord);
+    if (!match || previousMatches.some((previous) => previous.index === index)) continue;
     const skippedWords = nameWords.slice(nextIndex, index);
     const isInOrder = index >= nextIndex && !skippedWords.map(classifyWord).includes('proper');
-    return { index, isWhole: match.isWhole, cost: match.cost + (isInOrder ? 0 : WORD_ORDER_COST) };
-  });
-  return minBy(matches, 'cost');
+    const cost = match.cost + (isInOrder ? 0 : WORD_ORDER_COST);
+    if (!bestMatch || cost < bestMatch.cost) bestMatch = { index, isWhole: match.isWhole, cost };
+  }
+  return bestMatch;
 }
 
 function omitMatchedWords(nameWords: string[], matches: IndexedMatch[]): string[] {
@@ -113,8 +116,4 @@ function sumWordCosts(words: QueryWord[]): number {
 
 function isProperName({ text, wordClass }: QueryWord): boolean {
   return wordClass === 'proper' && !isNumber(text);
-}
-
-function isParticle(word: string): boolean {
-  return classifyWord(word) === 'particle';
 }

@@ -1,4 +1,3 @@
-import type { QueryWord } from '../parseQuery';
 import { isOneTypoApart } from '../text/typos';
 import { areSynonyms, splitCompound } from '../text/wordClasses';
 import { isNumber } from '../text/words';
@@ -13,7 +12,10 @@ export interface WordMatch {
   isWhole: boolean;
 }
 
-export function matchWord({ text, isLast }: QueryWord, word: string): WordMatch | undefined {
+export function matchWord(
+  { text, isLast }: { text: string; isLast: boolean },
+  word: string,
+): WordMatch | undefined {
   if (text === word) return { cost: WORD_MATCH_COSTS.equal, isWhole: true };
 
   const isPrefix = word.startsWith(text);

@@ -20,8 +20,9 @@ const numeralCounterparts = new Map(
  * The first spelling is that of the first name as written.
  */
 export function listSpellings(names: string[]): string[] {
-  const texts = names
-    .map((name) => name.normalize().toLowerCase())
+  const distinctNames = new Set(names.map((name) => name.normalize().toLowerCase()));
+  const texts = [...distinctNames]
+    .filter(Boolean)
     .flatMap((name) => [
       name,
       expandDigraphs(name),

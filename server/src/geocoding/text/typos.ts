@@ -10,8 +10,7 @@ const LIGATURES = ['ss', 'ae'];
 export function isOneTypoApart(typed: string, word: string): boolean {
   const shorterLength = Math.min(typed.length, word.length);
   const longerLength = Math.max(typed.length, word.length);
-  if (longerLength < MIN_WORD_LENGTH || longerLength - shorterLength > 2) return false;
-  if (typed === word || isNumber(word)) return false;
+  if (longerLength - shorterLength > 2 || typed === word || isNumber(word)) return false;
 
   let start = 0;
   while (start < shorterLength && typed[start] === word[start]) start++;
@@ -20,7 +19,8 @@ export function isOneTypoApart(typed: string, word: string): boolean {
   const typedPart = typed.slice(start, typed.length - end);
   const wordPart = word.slice(start, word.length - end);
 
-  return (isOneKeyPress(typedPart) && isOneKeyPress(wordPart)) || isTransposed(typedPart, wordPart);
+  if (isTransposed(typedPart, wordPart)) return true;
+  return longerLength >= MIN_WORD_LENGTH && isOneKeyPress(typedPart) && isOneKeyPress(wordPart);
 }
 
 function isOneKeyPress(letters: string): boolean {

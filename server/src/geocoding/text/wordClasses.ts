@@ -8,8 +8,8 @@ import {
 } from './vocabulary';
 import { romanizeText, splitWords } from './words';
 
-/** From the class that identifies a name most to the one that identifies it least. */
-const WORD_CLASSES = ['proper', 'particle', 'qualifier', 'streetType'] as const;
+/** In falling order of how well they identify a name. A particle is an initial or a number's affix. */
+const WORD_CLASSES = ['proper', 'particle', 'qualifier', 'streetType', 'article'] as const;
 export type WordClass = (typeof WORD_CLASSES)[number];
 
 const streetTypes = new Set(parseGroups(STREET_TYPES).flat());
@@ -34,14 +34,20 @@ function parseGroups(list: string): string[][] {
 }
 
 export function classifyWord(word: string): WordClass {
-  if (isInitial(word) || articles.has(word)) return 'particle';
+  if (isInitial(word)) return 'particle';
+  if (articles.has(word)) return 'article';
   if (streetTypes.has(word)) return 'streetType';
   if (qualifiers.has(word)) return 'qualifier';
   return numberAffixes.has(word) ? 'particle' : 'proper';
 }
 
+/** Tells whether a name counts as typed in full without `word`. */
+export function isNegligible(word: string): boolean {
+  return ['article', 'particle'].includes(classifyWord(word));
+}
+
 function isInitial(word: string): boolean {
-  return /^\p{Ll}$/u.test(word);
+  return word.length === 1 && /\p{Ll}/u.test(word);
 }
 
 /** Returns what `word` may stand for: "street" and "saint" for "st", "street" for "street". */

@@ -10,6 +10,8 @@ const WORD_PATTERN = new RegExp(
 );
 /** Letters without a decomposition (ß, ø, ł), and the digits of other scripts. */
 const TRANSLITERATED_PATTERN = /(?![a-z0-9])[\p{sc=Latin}\p{Nd}]/gu;
+/** "б-р" and "пр-т" are one word each. */
+const HYPHENATED_ABBREVIATION_PATTERN = /(?<![а-я])(б|пр)-(?=[рткд])/g;
 
 /**
  * Returns the words of `text` in lower case, without accents and in their own script.
@@ -22,6 +24,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}·]/gu, '')
     .replace(TRANSLITERATED_PATTERN, (character) => anyAscii(character).toLowerCase())
+    .replace(HYPHENATED_ABBREVIATION_PATTERN, '$1')
     .replaceAll('ς', 'σ')
     .replaceAll('臺', '台');
   return foldedText.match(WORD_PATTERN) ?? [];

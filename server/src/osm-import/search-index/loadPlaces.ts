@@ -6,7 +6,7 @@ import snakeCase from 'lodash/snakeCase.js';
 
 import type { Database } from '../../database/connection';
 import { getCountryCode, getCountryName } from '../../geocoding/countries';
-import { createPlaceRow, type PlaceRow } from '../../geocoding/index/placeRow';
+import { createPlaceRows, type Place, type PlaceRow } from '../../geocoding/index/placeRow';
 import { flushPendingTerms } from '../../geocoding/index/pointIndex';
 import { formatAddress, joinLabelParts } from '../../geocoding/labels';
 import { replaceRows } from '../replaceRows';
@@ -57,14 +57,19 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
     left join (
       select name as town, string_agg(distinct alternative_names, ';') as town_names
       from located_elements where kind = 'town' group by name
-    ) towns using (town);
+    ) towns using (town)
+    -- Rows in spatial order let a search near the rider skip the other pages of table and index.
+    order by ST_Point(lng, lat, 4326), id;
   `.execute(database);
 
   const valueColumns = PLACE_FIELDS.map(snakeCase);
   let rowCount = 0;
   for await (const places of fetchBatches(database)) {
-    const rows = Readable.from(places.map(formatRow));
-    rowCount += await copyRows('staged_places', ['id', ...valueColumns], rows);
+    const rows = createPlaceRows(places.map(convertToPlace)).map((row) => [
+      row.id,
+      ...PLACE_FIELDS.map((field) => row[field]),
+    ]);
+    rowCount += await copyRows('staged_places', ['id', ...valueColumns], Readable.from(rows));
   }
   await replaceRows(database, {
     table: 'osm_places',
@@ -131,10 +136,11 @@ async function* fetchBatches(database: Database): AsyncGenerator<OsmPlace[]> {
   }
 }
 
-function formatRow(place: OsmPlace): unknown[] {
-  const { resultType, lat, lng, importance } = place;
+function convertToPlace(place: OsmPlace): Place {
+  const { id, resultType, lat, lng, importance } = place;
   const secondaryLabel = formatSecondaryLabel(place);
-  const row = createPlaceRow({
+  return {
+    id,
     resultType,
     label: place.name,
     secondaryLabel,
@@ -144,8 +150,7 @@ function formatRow(place: OsmPlace): unknown[] {
     alternativeNames: place.alternativeNames?.split(';') ?? [],
     contextNames: [secondaryLabel, place.contextNames, place.townNames].join(';').split(/;|, /),
     numbers: place.numbers ?? [],
-  });
-  return [place.id, ...PLACE_FIELDS.map((field) => row[field])];
+  };
 }
 
 function formatSecondaryLabel(place: OsmPlace): string {

@@ -3,15 +3,16 @@ import type { Position } from '@pedalane/core';
 import { getCountryCode, listLanguages } from '../../geocoding/countries';
 import type { OsmTags } from '../types';
 
-const NAME_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'int_name', 'brand'];
+/** Captures the language of a key such as `name:en` or `name:ja-Latn`. */
+const NAME_KEY_PATTERN =
+  /^(?:(?:alt|short|official|loc|int)_name|brand|(?:alt_)?name:(\w+)(?:-\w+)?)$/;
 
 export function listAlternativeNames(tags: OsmTags, position: Position): string[] {
-  const translatedKeys = listLanguages(getCountryCode(position)).flatMap((language) => [
-    `name:${language}`,
-    `name:${language}-Latn`,
-    `alt_name:${language}`,
-  ]);
-  return [...NAME_KEYS, ...translatedKeys].flatMap((key) => tags[key]?.split(';') ?? []);
+  return Object.entries(tags).flatMap(([key, value]) => {
+    const [match, language] = NAME_KEY_PATTERN.exec(key) ?? [];
+    const isForeign = language && !listLanguages(getCountryCode(position)).includes(language);
+    return match && !isForeign ? value.split(';') : [];
+  });
 }
 
 /** Where streets have no names, as in Japan and in small villages, houses are numbered by area. */
