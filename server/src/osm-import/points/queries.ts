@@ -23,7 +23,7 @@ export async function stagePoints(database: Database): Promise<void> {
     create temporary table staged_points on commit drop as
     select osm_key, category, coalesce(name, '') as name,
       round(st_y(location)::numeric, 7)::float as lat, round(st_x(location)::numeric, 7)::float as lng,
-      coalesce(address, '') as address,
+      coalesce(address, find_nearest_street_name(location), '') as address,
       coalesce(hours, '') as hours, coalesce(notes, '') as notes
     from point_features, st_pointonsurface(st_geomfromgeojson(geojson)) as feature (location);
 
