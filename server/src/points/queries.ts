@@ -45,7 +45,7 @@ export function isWithinDistance(
   distanceM: number,
 ): Expression<SqlBool> {
   const latMarginDeg = sql`${distanceM / METERS_PER_LAT_DEGREE}::float`;
-  const box = sql`st_expand(${center}, ${latMarginDeg} / cos(radians(st_y(${center}))), ${latMarginDeg})`;
+  const box = sql`st_expand(${center}, ${latMarginDeg} / greatest(cosd(st_y(${center})), 1e-9), ${latMarginDeg})`;
   const wrappedBox = sql`st_translate(${box}, -360 * sign(st_x(${center})), 0)`;
   return sql`
     (points.location && ${box} or points.location && ${wrappedBox})
