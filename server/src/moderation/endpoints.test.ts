@@ -68,6 +68,23 @@ describe('the public map', () => {
   });
 });
 
+describe('place search', () => {
+  it.for([
+    [1, 'active'],
+    [0, 'retired'],
+  ])(
+    'has %i results for a point set to %s',
+    async ([resultCount, status], { moderator, anonymous, database }) => {
+      const id = await insertTestPoint(database);
+      await moderator.patch(`/moderation/points/${id}`, { name: 'Quay Cycles', status });
+
+      const { results } = await anonymous.getJson('/geocode?q=quay+cycles&lat=55.68&lng=12.57');
+
+      expect(results).toHaveLength(resultCount);
+    },
+  );
+});
+
 describe('an approved business request', () => {
   it.for(['contact', 'message'])(
     'keeps its %s out of the public tables',

@@ -101,6 +101,15 @@ describe('GET /moderation/queue', () => {
     expect(getIds(items[0].nearbyPoints)).toEqual([nearerId, fartherId]);
   });
 
+  it.for([90, -90, Number.MIN_VALUE])(
+    'lists a submission at latitude %d',
+    async (lat, { rider, moderator }) => {
+      const { id } = await submitPoint(rider, { lat });
+
+      expect(await moderator.getJson('/moderation/queue')).toMatchObject({ items: [{ id }] });
+    },
+  );
+
   it.for(['limit=0', 'limit=101', 'limit=NaN', 'cursor=x_y'])(
     'refuses %s',
     async (query, { moderator }) => {
