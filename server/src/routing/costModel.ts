@@ -1,32 +1,52 @@
 /*
- * Valhalla has no option that seeks lanes. The importer therefore replaces the tags of each
- * rideable way with those of one cost class. Valhalla's bicycle costing multiplies riding time by
+ * Valhalla has no option that seeks lanes. The importer therefore replaces the tags of each way
+ * with those of one cost class. Valhalla's bicycle costing multiplies travel time by
  *
  *   1 + (accommodation + sidepath) × stress
  *
- * where `bicycle=use_sidepath` sets sidepath to 3 × (1 − use_roads), and `maxspeed` sets the stress
- * of a road. A search passes 1 − laneWeight as use_roads. docs/routing.md lists the factors.
+ * `bicycle=use_sidepath` sets sidepath to 3 × (1 − use_roads), and `maxspeed` sets a road's stress.
+ * So one request option, use_roads, scales the penalty of every way without a lane.
+ * docs/routing.md lists the resulting factors.
  */
 
-/** Valhalla reads a way that is open to bicycles alone as a cycleway, and ignores its `maxspeed`. */
-const CYCLEWAY_TAGS = { highway: 'residential', motor_vehicle: 'no', foot: 'no' };
-const ROAD_TAGS = { highway: 'residential', motor_vehicle: 'no', cycleway: 'track' };
+// Without motor traffic and with one road class, Valhalla adds no costs of its own at junctions.
+const STREET_TAGS = { highway: 'residential', motor_vehicle: 'no' };
+/** Valhalla reads a way that is open to bicycles alone as a cycleway, which has no stress. */
+const CYCLEWAY_TAGS = { ...STREET_TAGS, foot: 'no' };
+/** `cycleway=track` keeps the cost near a cycleway's while the penalty is 0. */
+const ROAD_TAGS = { ...STREET_TAGS, cycleway: 'track', maxspeed: '85' };
 const PENALTY_TAGS = { bicycle: 'use_sidepath' };
 
 export const COST_CLASS_TAGS = {
   lane: CYCLEWAY_TAGS,
-  besideLane: { ...ROAD_TAGS, maxspeed: '65' },
+  besideLane: ROAD_TAGS,
   partlyBesideLane: { ...CYCLEWAY_TAGS, ...PENALTY_TAGS },
-  noLane: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '65' },
-  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '90' },
+  noLane: { ...ROAD_TAGS, ...PENALTY_TAGS },
+  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '110' },
+  /** An alley, so that `alley_penalty` prices getting off the bicycle. */
+  dismount: {
+    highway: 'service',
+    service: 'alley',
+    motor_vehicle: 'no',
+    bicycle: 'dismount',
+    maxspeed: '65',
+  },
 };
+export type CostClass = keyof typeof COST_CLASS_TAGS;
+
+/** Door to door in a city, stops included. */
+const CYCLING_SPEED_KPH = 15;
 
 /** `laneWeight` runs from 0, which minimises time, to 1, which seeks lanes most strongly. */
 export function createCostingOptions(laneWeight: number): object {
   return {
     use_roads: 1 - laneWeight,
-    cycling_speed: 15,
+    cycling_speed: CYCLING_SPEED_KPH,
     // The graph has no elevation.
     use_hills: 1,
+    // These grow with the cost of a road without a lane, or lane-seeking would prefer them to it.
+    alley_penalty: 120 + 1200 * laneWeight,
+    steps_factor: 8 + 24 * laneWeight,
+    use_ferry: 0.49 - 0.1 * laneWeight,
   };
 }

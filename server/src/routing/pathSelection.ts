@@ -1,8 +1,9 @@
 import { computeLaneShare, createLaneIndex, type RoutingProfile } from '@pedalane/core';
+import sortBy from 'lodash/sortBy.js';
+import sortedUniqBy from 'lodash/sortedUniqBy.js';
 
 import type { Path } from './types';
 
-const MAX_DETOUR_RATIO = 1.295;
 const MAX_OVERLAP_PERCENT = 85;
 
 export interface ProfilePath {
@@ -10,21 +11,36 @@ export interface ProfilePath {
   path: Path;
 }
 
-/** Drops detours, and each candidate that shares its corridor with an earlier one. */
-export function selectPaths(candidates: ProfilePath[]): ProfilePath[] {
-  const minLengthM = Math.min(...candidates.map(({ path }) => path.line.lengthM));
-  const selection: ProfilePath[] = [];
-  for (const candidate of candidates) {
-    const isDetour = candidate.path.line.lengthM > MAX_DETOUR_RATIO * minLengthM;
-    if (!isDetour && !selection.some(({ path }) => sharesCorridor(path, candidate.path)))
-      selection.push(candidate);
-  }
-  return selection;
+/** Chooses up to three of `paths`, which ascend in lane weight, and one for each corridor. */
+export function selectPaths(paths: Path[]): ProfilePath[] {
+  const mostLanes = paths.at(-1);
+  if (!mostLanes) return [];
+  const selection: ProfilePath[] = [{ routingProfile: 'mostLanes', path: mostLanes }];
+
+  // A path with fewer lanes is a choice only if it saves time.
+  const fasterPaths = paths.filter(({ durationS }) => durationS < mostLanes.durationS);
+  const [fastest, ...middlePaths] = sortedUniqBy(
+    sortBy(fasterPaths, 'durationS'),
+    'durationS',
+  ).filter((path) => !sharesCorridor(path, mostLanes));
+  if (!fastest) return selection;
+
+  const balanced = middlePaths.find((path) => !sharesCorridor(path, fastest));
+  if (balanced) selection.push({ routingProfile: 'balanced', path: balanced });
+  return [...selection, { routingProfile: 'fastest', path: fastest }];
 }
 
+/** Returns the path for one profile. A profile without a corridor of its own takes the nearest. */
+export function selectProfilePath(paths: Path[], routingProfile: RoutingProfile): ProfilePath[] {
+  const path = { fastest: paths[0], balanced: paths[1] ?? paths[0], mostLanes: paths.at(-1) }[
+    routingProfile
+  ];
+  return path ? [{ routingProfile, path }] : [];
+}
+
+/** Uses the matching rule of lane share, so a street and the path beside it are one corridor. */
 export function sharesCorridor(first: Path, second: Path): boolean {
-  const [shorter, longer] =
-    first.line.lengthM < second.line.lengthM ? [first, second] : [second, first];
+  const [shorter, longer] = first.distanceM < second.distanceM ? [first, second] : [second, first];
   const corridor = createLaneIndex([{ kind: 'path', coords: longer.coords }]);
   return computeLaneShare(shorter.line, corridor).percent > MAX_OVERLAP_PERCENT;
 }

@@ -9,9 +9,10 @@ import {
 import type { ServerDependencies } from '../http/types';
 import { isPositionCovered } from '../osm-import/coverage';
 import { searchPaths } from './pathSearch';
-import type { ProfilePath } from './pathSelection';
+import { selectPaths, selectProfilePath } from './pathSelection';
 import { createRouteOption } from './routeOption';
 import type { RoutingEngine } from './routingEngine';
+import type { Path } from './types';
 
 type RoutingDependencies = Pick<ServerDependencies, 'database' | 'routingEngine'>;
 
@@ -31,27 +32,29 @@ export async function planRoutes(
     return { options: [], noRouteReason: await findNoRouteReason(dependencies, request) };
 
   // Positions on opposite sides of a street snap to the same spot.
-  if (paths.some(({ path }) => path.line.lengthM < MIN_TRIP_DISTANCE_M))
+  if (paths.some(({ distanceM }) => distanceM < MIN_TRIP_DISTANCE_M))
     return { options: [], noRouteReason: 'sameOriginAndDestination' };
-  return { options: paths.map(createRouteOption) };
+
+  const { routingProfile } = request;
+  const selection = routingProfile ? selectProfilePath(paths, routingProfile) : selectPaths(paths);
+  return { options: selection.map(createRouteOption) };
 }
 
 /** Moves an endpoint whose nearest way is isolated to a connected way nearby, and searches again. */
 async function searchFromConnectedWays(
   engine: RoutingEngine,
   request: RouteRequest,
-): Promise<ProfilePath[]> {
-  const [path] = await engine.findPaths({
+): Promise<Path[]> {
+  const path = await engine.findPath({
     origin: { ...request.origin, headingDeg: undefined },
     destination: request.destination,
     laneWeight: 0,
     hasWideSnapping: true,
   });
-  if (!path || path.line.lengthM < MIN_TRIP_DISTANCE_M) return [];
+  if (!path || path.distanceM < MIN_TRIP_DISTANCE_M) return [];
 
   const { line } = path;
   return searchPaths(engine, {
-    ...request,
     origin: interpolatePosition(line, 0),
     destination: interpolatePosition(line, line.lengthM),
   });

@@ -5,8 +5,8 @@ import { createSteps } from './steps/createSteps';
 
 export function createRouteOption({ routingProfile, path }: ProfilePath): RouteOption {
   return {
-    distanceM: Math.round(path.line.lengthM),
-    durationS: Math.round(path.durationS),
+    distanceM: path.distanceM,
+    durationS: path.durationS,
     polyline: encodePolyline(path.coords),
     steps: createSteps(path),
     routingProfile,

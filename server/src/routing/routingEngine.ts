@@ -7,7 +7,7 @@ import type { Path } from './types';
 import { createActor } from './valhallaActor';
 import { createValhallaConfig } from './valhallaConfig';
 import { createLocation, createRouteRequest, type PathQuery } from './valhallaRequest';
-import { parsePaths, type ValhallaRouteResponse } from './valhallaResponse';
+import { parsePath, type ValhallaRoute } from './valhallaResponse';
 
 /** Searches share libuv's thread pool with compression and DNS, which need one thread left free. */
 const SEARCH_THREAD_COUNT = Math.max(1, Number(process.env.UV_THREADPOOL_SIZE ?? 4) - 1);
@@ -20,8 +20,8 @@ export interface RoutingEngine {
   graphVersion: string;
   /** Rejects if the graph is not usable. */
   checkGraph: () => Promise<void>;
-  /** Returns the cheapest path and its alternates, or an empty array if there is no path. */
-  findPaths: (query: PathQuery) => Promise<Path[]>;
+  /** Returns the cheapest path, or undefined if there is none. */
+  findPath: (query: PathQuery) => Promise<Path | undefined>;
   /** Tells whether a rideable way is within `MAX_SNAP_DISTANCE_M` of `position`. */
   isNearNetwork: (position: Position) => Promise<boolean>;
 }
@@ -39,12 +39,12 @@ export function openRoutingEngine(graph: { version: string; directory: string })
       await actor.status({});
     },
 
-    async findPaths(query) {
+    async findPath(query) {
       try {
         const response = await limitConcurrency(() => actor.route(createRouteRequest(query)));
-        return parsePaths(response as ValhallaRouteResponse);
+        return parsePath(response as ValhallaRoute);
       } catch (error) {
-        if (NO_PATH_ERROR_CODES.includes((error as { code?: unknown }).code)) return [];
+        if (NO_PATH_ERROR_CODES.includes((error as { code?: unknown }).code)) return undefined;
         throw error;
       }
     },

@@ -19,6 +19,6 @@ export interface Path {
   coords: Coordinate[];
   line: MeasuredLine;
   sections: PathSection[];
+  distanceM: number;
   durationS: number;
-  cost: number;
 }

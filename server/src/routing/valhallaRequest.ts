@@ -2,25 +2,27 @@ import { MAX_SNAP_DISTANCE_M, type RouteRequest } from '@pedalane/core';
 
 import { createCostingOptions } from './costModel';
 
-export interface PathQuery extends Pick<RouteRequest, 'origin' | 'destination'> {
+export type TripEndpoints = Pick<RouteRequest, 'origin' | 'destination'>;
+
+export interface PathQuery extends TripEndpoints {
   /** From 0, which minimises time, to 1, which seeks lanes most strongly. */
   laneWeight: number;
-  alternateCount?: number;
   /** Also considers ways beyond the nearest one, for an endpoint beside an isolated way. */
   hasWideSnapping?: boolean;
 }
 
+// Valhalla also tries the nearest way from which `minimum_reachability` nodes can be reached.
+const NARROW_SNAPPING = { radius: 0, minimum_reachability: 12 };
 const WIDE_SNAPPING = { radius: 100, minimum_reachability: 500 };
 
 export function createRouteRequest(query: PathQuery): object {
   return {
     locations: [query.origin, query.destination].map((endpoint) => ({
       ...createLocation(endpoint),
-      ...(query.hasWideSnapping && WIDE_SNAPPING),
+      ...(query.hasWideSnapping ? WIDE_SNAPPING : NARROW_SNAPPING),
     })),
     costing: 'bicycle',
     costing_options: { bicycle: createCostingOptions(query.laneWeight) },
-    alternates: query.alternateCount,
     directions_type: 'maneuvers',
   };
 }

@@ -11,15 +11,11 @@ interface ValhallaManeuver {
   ferry?: boolean;
 }
 
-interface ValhallaRoute {
+export interface ValhallaRoute {
   trip: {
     legs: [{ shape: string; maneuvers: ValhallaManeuver[] }];
-    summary: { time: number; cost: number };
+    summary: { time: number };
   };
-}
-
-export interface ValhallaRouteResponse extends ValhallaRoute {
-  alternates?: ValhallaRoute[];
 }
 
 const SHAPE_PRECISION = 6;
@@ -32,11 +28,7 @@ const FORK_SIDES_BY_MANEUVER_TYPE: Record<number, PathSection['forkSide']> = {
   24: 'left',
 };
 
-export function parsePaths(response: ValhallaRouteResponse): Path[] {
-  return [response, ...(response.alternates ?? [])].map(parsePath);
-}
-
-function parsePath({ trip }: ValhallaRoute): Path {
+export function parsePath({ trip }: ValhallaRoute): Path {
   const [{ shape, maneuvers }] = trip.legs;
   const coords = decodePolyline(shape, SHAPE_PRECISION).map(roundCoordinate);
   const line = measureLine(coords);
@@ -49,7 +41,13 @@ function parsePath({ trip }: ValhallaRoute): Path {
     forkSide: FORK_SIDES_BY_MANEUVER_TYPE[maneuver.type],
     roundaboutExitNumber: maneuver.roundabout_exit_count,
   }));
-  return { coords, line, sections, durationS: trip.summary.time, cost: trip.summary.cost };
+  return {
+    coords,
+    line,
+    sections,
+    distanceM: Math.round(line.lengthM),
+    durationS: Math.round(trip.summary.time),
+  };
 }
 
 function roundCoordinate([lat, lng]: Coordinate): Coordinate {

@@ -40,7 +40,7 @@ export function getTravelMode(tags: OsmTags): TravelMode | undefined {
   const isMountainTrail = tags.sac_scale !== undefined && tags.sac_scale.includes('_hiking');
   if (tags.motorroad === 'yes' || isMountainTrail) return undefined;
   if (RIDEABLE_BY_DEFAULT.has(highway)) return 'ride';
-  return undefined;
+  return isWalkingLink(tags) && isWalkable(tags) ? 'dismount' : undefined;
 }
 
 /** Returns the directions in which a way may be ridden, or undefined if there is none. */
@@ -62,6 +62,12 @@ export function isBlockedNode(tags: OsmTags): boolean {
 function isProhibited(tags: OsmTags): boolean {
   const access = tags.bicycle ?? tags.vehicle ?? tags.access;
   return hasValueIn(access, PROHIBITIONS) && !hasValueIn(access, PERMISSIONS);
+}
+
+/** Other footways seldom shorten a trip, and would make every search about a fifth slower. */
+function isWalkingLink({ highway, area, bridge, tunnel, man_made }: OsmTags): boolean {
+  if (highway === 'pedestrian') return area !== 'yes';
+  return highway === 'footway' && (bridge === 'yes' || tunnel === 'yes' || man_made === 'pier');
 }
 
 function isWalkable(tags: OsmTags): boolean {

@@ -1,6 +1,6 @@
 import { computeLaneShare, measureLine, convertToPosition, type LaneIndex } from '@pedalane/core';
 
-import { COST_CLASS_TAGS } from '../../routing/costModel';
+import { COST_CLASS_TAGS, type CostClass } from '../../routing/costModel';
 import { findDrivingSide } from '../../routing/drivingSide';
 import { GENERIC_NAMES } from '../../routing/wayNames';
 import type { OsmTags } from '../types';
@@ -41,7 +41,7 @@ export function createWayTags(way: GraphWay, surroundings: WaySurroundings): Gra
     case 'stairs':
       return { highway: 'steps', bicycle: 'yes' };
     case 'dismount':
-      return { highway: 'footway', bicycle: 'dismount', surface: 'paved', name };
+      return { ...COST_CLASS_TAGS.dismount, name };
     case 'ride':
       return {
         ...COST_CLASS_TAGS[classifyCost(way, surroundings.laneIndex)],
@@ -78,7 +78,7 @@ function describeWay({ tags, laneKind }: GraphWay): string {
   return GENERIC_NAMES_BY_HIGHWAY.get(tags.highway ?? '') ?? GENERIC_NAMES.road;
 }
 
-function classifyCost(way: GraphWay, laneIndex: LaneIndex): keyof typeof COST_CLASS_TAGS {
+function classifyCost(way: GraphWay, laneIndex: LaneIndex): CostClass {
   if (way.laneKind) return 'lane';
   const { percent } = computeLaneShare(measureLine(way.coords), laneIndex);
   if (percent >= 85) return 'besideLane';
