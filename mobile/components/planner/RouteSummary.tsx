@@ -44,14 +44,15 @@ export function RouteSummary({ option, destination, laneShare }: RouteSummaryPro
       {laneShare && <LaneBar sections={kindTotals} />}
       <View style={styles.legend}>
         {kindTotals.map((total) => (
-          <LegendEntry
-            key={total.kind}
-            kind={total.kind}
-            label={t('planner.steps.kindTotal', {
-              kind: t(`common.laneKind.${total.kind}`),
-              distance: formatDistanceLabel(getSectionLengthM(total), units),
-            })}
-          />
+          <View key={total.kind} style={styles.legendCell}>
+            <LegendEntry
+              kind={total.kind}
+              label={t('planner.steps.kindTotal', {
+                kind: t(`common.laneKind.${total.kind}`),
+                distance: formatDistanceLabel(getSectionLengthM(total), units),
+              })}
+            />
+          </View>
         ))}
       </View>
       <RouteWarnings warnings={option.routeWarnings} />
@@ -61,5 +62,6 @@ export function RouteSummary({ option, destination, laneShare }: RouteSummaryPro
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.smd, rowGap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  legendCell: { minWidth: '50%' },
 });

@@ -21,7 +21,13 @@ interface LaneBarProps {
 /** Hidden from screen readers: the text beside the bar carries its meaning. */
 export function LaneBar({ sections, travelledM = 0, style }: LaneBarProps): ReactNode {
   const { colors } = useAppTheme();
-  const drawnSections = useMemo(() => simplifySections(sections, MAX_SECTION_COUNT), [sections]);
+  const drawnSections = useMemo(
+    () =>
+      sections.length > MAX_SECTION_COUNT
+        ? simplifySections(sections, MAX_SECTION_COUNT)
+        : sections,
+    [sections],
+  );
   const lengthM = sections.at(-1)?.endM ?? 0;
   const gapM = lengthM * GAP_FRACTION;
 
