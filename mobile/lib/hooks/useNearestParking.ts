@@ -6,46 +6,53 @@ import {
   type PointCategory,
   type Position,
 } from '@pedalane/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
 import sortBy from 'lodash/sortBy';
 
 import { useHttpClient } from '@/contexts/ApiContext';
 import { fetchPoints } from '@/lib/api/points';
 
-interface ParkingSearch {
-  category: PointCategory;
-  radiusM: number;
-  maxCount: number;
-}
-
-/** One request each, so that a centre full of racks cannot crowd out the guarded parking. */
-const parkingSearches: ParkingSearch[] = [
-  { category: 'rack', radiusM: 400, maxCount: 2 },
-  { category: 'guardedParking', radiusM: 1000, maxCount: 1 },
-];
+const SEARCH_RADIUS_M = 600;
+const RACK_COUNT = 2;
+const GUARDED_PARKING_COUNT = 1;
 
 export interface NearbyParking {
   point: Point;
   distanceM: number;
 }
 
-/** Loads the nearest racks and the nearest guarded parking, in order of distance. */
-export function useNearestParking(center: Position, isEnabled: boolean): UseQueryResult<NearbyParking[]> {
+/** Loads the racks and the guarded parking nearest to `center`, in order of distance. */
+export function useNearestParking(center: Position | null): UseQueryResult<NearbyParking[]> {
   const client = useHttpClient();
+  return useQuery({
+    queryKey: ['points', 'nearestParking', center],
+    queryFn: center ? () => fetchNearestParking(client, center) : skipToken,
+  });
+}
 
-  async function findNearest({ category, radiusM, maxCount }: ParkingSearch): Promise<NearbyParking[]> {
+/** One request a category, so that a centre full of racks cannot crowd out the guarded parking. */
+async function fetchNearestParking(
+  client: AxiosInstance,
+  center: Position,
+): Promise<NearbyParking[]> {
+  async function fetchCategory(category: PointCategory, radiusM: number): Promise<NearbyParking[]> {
     const box = createBoxAround(center, radiusM);
-    const { points } = await fetchPoints(client, { box, categories: [category] });
+    const { points, isTruncated } = await fetchPoints(client, { box, categories: [category] });
+    // A truncated result is a sample, which may lack the nearest point.
+    if (isTruncated && radiusM === SEARCH_RADIUS_M) return fetchCategory(category, radiusM / 3);
     const parking = points.map((point) => ({ point, distanceM: computeDistanceM(center, point) }));
-    return sortBy(parking, 'distanceM').slice(0, maxCount);
+    return sortBy(parking, 'distanceM');
   }
 
-  return useQuery({
-    queryKey: ['points', 'nearestParking', isEnabled && center],
-    queryFn: async () =>
-      sortBy((await Promise.all(parkingSearches.map(findNearest))).flat(), 'distanceM'),
-    enabled: isEnabled,
-  });
+  const [racks, guardedParking] = await Promise.all([
+    fetchCategory('rack', SEARCH_RADIUS_M),
+    fetchCategory('guardedParking', SEARCH_RADIUS_M),
+  ]);
+  return sortBy(
+    [...racks.slice(0, RACK_COUNT), ...guardedParking.slice(0, GUARDED_PARKING_COUNT)],
+    'distanceM',
+  );
 }
 
 function createBoxAround(center: Position, radiusM: number): BoundingBox {

@@ -31,7 +31,7 @@ export const voiceMutedEntry: StoreEntry<boolean> = {
   defaultValue: false,
 };
 
-interface RunningRide {
+export interface RunningRide {
   session: RideSession;
   state: RideState;
   access: LocationAccess | undefined;

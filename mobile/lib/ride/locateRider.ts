@@ -52,7 +52,7 @@ function applyInaccurateFix(state: RideState, fix: PositionFix): RideUpdate {
 function leaveRoute(state: RideState, fix: PositionFix, distanceM: number): RideUpdate {
   const startTimeMs = state.deviation?.startTimeMs ?? fix.timestampMs;
   return {
-    state: { ...state, deviation: { startTimeMs, distanceM }, lastCue: null },
+    state: { ...state, deviation: { startTimeMs, distanceM } },
     events: state.deviation ? [] : [{ type: 'offRoute' }],
   };
 }

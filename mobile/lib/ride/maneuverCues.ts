@@ -4,8 +4,8 @@ import { hasWeakSignal } from './selectors';
 
 const ADVANCE_LEAD_S = 25;
 const FINAL_LEAD_S = 6;
-/** Nearer than this, the final cue would interrupt the advance cue. */
-const MIN_ADVANCE_LEAD_S = 13;
+/** About the length of an utterance. An advance cue keeps this much from the cues around it. */
+const MIN_CUE_INTERVAL_S = 7;
 /** A rider who is waiting or pushing will speed up again before the turn. */
 const MIN_ASSUMED_SPEED_MPS = 2.5;
 /** Nearer than this, the rider may already have passed the turn. */
@@ -13,30 +13,42 @@ const MIN_CUE_DISTANCE_M = 5;
 
 /** Emits the spoken cue that is due for the next manoeuvre, if there is one. */
 export function announceManeuver(state: RideState): RideUpdate {
-  if (state.progress.isWrongWay) return { state: { ...state, lastCue: null }, events: [] };
-  const cue = state.deviation || hasWeakSignal(state) ? null : findDueCue(state);
+  if (state.deviation || state.progress.isWrongWay)
+    return { state: { ...state, lastCue: null }, events: [] };
+  const cue = hasWeakSignal(state) ? null : findDueCue(state);
   if (!cue) return { state, events: [] };
   return { state: { ...state, lastCue: cue }, events: [{ type: 'maneuverAhead', cue }] };
 }
 
-function findDueCue(state: RideState): ManeuverCue | null {
-  const { route, progress, motion, lastCue } = state;
+function findDueCue({ route, progress, motion, lastCue }: RideState): ManeuverCue | null {
   const stepIndex = findStepIndex(route, progress.distanceM) + 1;
   const step = route.option.steps[stepIndex];
   if (!step) return null;
   const distanceM = step.startDistanceM - progress.distanceM;
   if (Math.min(distanceM, step.startDistanceM - progress.matchM) < MIN_CUE_DISTANCE_M) return null;
 
-  const leadS = distanceM / Math.max(motion?.speedMps ?? 0, MIN_ASSUMED_SPEED_MPS);
-  // The `arrived` event takes the place of the last step's final cue.
-  const stage = leadS <= FINAL_LEAD_S && step.maneuverType !== 'arrive' ? 'final' : 'advance';
-  const cue: ManeuverCue = { stepIndex, stage, distanceM };
+  const speedMps = Math.max(motion?.speedMps ?? 0, MIN_ASSUMED_SPEED_MPS);
+  const cue = { stepIndex, stage: getStage(distanceM / speedMps), distanceM };
+  // The `arrived` event follows within seconds.
+  if (cue.stage === 'final' && step.maneuverType === 'arrive') return null;
+  return !lastCue || isDueAfter(lastCue, cue, speedMps) ? cue : null;
+}
 
-  const hasReturnedToStep = lastCue && lastCue.stepIndex > stepIndex;
-  if (!lastCue || (hasReturnedToStep && stage === 'advance')) return cue;
-  if (lastCue.stepIndex < stepIndex) {
-    const isAdvanceDue = leadS <= ADVANCE_LEAD_S && leadS >= MIN_ADVANCE_LEAD_S;
-    return stage === 'final' || isAdvanceDue ? cue : null;
-  }
-  return !hasReturnedToStep && stage === 'final' && lastCue.stage === 'advance' ? cue : null;
+function getStage(leadS: number): ManeuverCue['stage'] {
+  if (leadS <= FINAL_LEAD_S) return 'final';
+  return leadS <= ADVANCE_LEAD_S ? 'advance' : 'distant';
+}
+
+function isDueAfter(lastCue: ManeuverCue, cue: ManeuverCue, speedMps: number): boolean {
+  const isSameStep = cue.stepIndex === lastCue.stepIndex;
+  if (cue.stage === 'distant') return false;
+  if (cue.stage === 'final')
+    return isSameStep ? lastCue.stage !== 'final' : cue.stepIndex > lastCue.stepIndex;
+
+  const minIntervalM = MIN_CUE_INTERVAL_S * speedMps;
+  if (cue.distanceM - FINAL_LEAD_S * speedMps < minIntervalM) return false;
+  return (
+    !isSameStep ||
+    (lastCue.stage === 'distant' && lastCue.distanceM - cue.distanceM >= minIntervalM)
+  );
 }

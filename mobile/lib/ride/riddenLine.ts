@@ -1,28 +1,22 @@
 import { sliceLine, type MeasuredLine, type Position } from '@pedalane/core';
-import memoize from 'lodash/memoize';
-import times from 'lodash/times';
+import range from 'lodash/range';
 
 /** Each chunk is a native view, and each fix sends the last one to the map again. */
 const CHUNK_LENGTH_M = 1000;
 
-export interface RiddenLine {
-  /** The array keeps its identity until another chunk is complete, and each chunk for good. */
-  completeChunks: Position[][];
-  lastChunk: Position[];
-}
-
-/** Returns a function that slices `line` up to a progress, at a cost independent of its length. */
-export function createRiddenLineSlicer(line: MeasuredLine): (progressM: number) => RiddenLine {
-  const getChunk = memoize((index: number) =>
-    sliceLine(line, index * CHUNK_LENGTH_M, (index + 1) * CHUNK_LENGTH_M),
+/**
+ * Returns a function that gives the part of `line` up to `progressM` in chunks. Only the last chunk
+ * is a new array, so the map redraws no other.
+ */
+export function createRiddenLineSlicer(line: MeasuredLine): (progressM: number) => Position[][] {
+  const chunks = range(0, line.lengthM, CHUNK_LENGTH_M).map((startM) =>
+    sliceLine(line, startM, startM + CHUNK_LENGTH_M),
   );
-  const getChunks = memoize((count: number) => times(count, getChunk));
 
   return (progressM) => {
+    if (progressM === 0) return [];
     const completeCount = Math.floor(progressM / CHUNK_LENGTH_M);
-    return {
-      completeChunks: getChunks(completeCount),
-      lastChunk: sliceLine(line, completeCount * CHUNK_LENGTH_M, progressM),
-    };
+    const lastChunk = sliceLine(line, completeCount * CHUNK_LENGTH_M, progressM);
+    return [...chunks.slice(0, completeCount), lastChunk];
   };
 }

@@ -24,7 +24,7 @@ export interface Rerouting {
 
 export interface ManeuverCue {
   stepIndex: number;
-  stage: 'advance' | 'final';
+  stage: 'distant' | 'advance' | 'final';
   distanceM: number;
 }
 

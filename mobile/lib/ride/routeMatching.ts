@@ -19,15 +19,15 @@ import type { Motion } from './motion';
 
 /** The most that any jump along the route costs, so that a shortcut is accepted after a few fixes. */
 const MAX_JUMP_COST = 80;
-const DETOUR_COST_PER_MPS = 2;
+const DETOUR_COST_PER_MPS = 1.25;
 /** Applies only to the latest fix, so a constant GPS error does not add up. */
 const OFFSET_COST_PER_M = 1.5;
 /** GPS error can hold a fix this far to one side for minutes, so a smaller offset never adds up. */
 const FREE_OFFSET_M = 15;
 const MAX_OFFSET_M = 50;
 const MAX_MISMATCH_WEIGHT = 35;
-/** Jitter at a standstill rarely moves the average position this far. */
-const MIN_EVIDENCE_DISTANCE_M = 10;
+/** A smaller change of the average position is jitter, which would add up to a false jump. */
+const MAX_JITTER_M = { moving: 4, standing: 10 };
 /** The share of the route's length that counts as its beginning, and as its ending. */
 const END_ZONE_FRACTION = 0.15;
 const MIN_LOOP_LENGTH_M = 150;
@@ -81,7 +81,9 @@ export function updateMatcher(
   );
 
   const averagePosition = motion.shortAverage;
-  const isJitter = evidence && computeDistanceM(evidence.averagePosition, averagePosition) < MIN_EVIDENCE_DISTANCE_M;
+  const maxJitterM = motion.isMoving ? MAX_JITTER_M.moving : MAX_JITTER_M.standing;
+  const isJitter =
+    evidence && computeDistanceM(evidence.averagePosition, averagePosition) < maxJitterM;
   return {
     fix,
     match,
@@ -134,8 +136,7 @@ function computeMismatch(
   { alongM, offsetM }: Projection,
   headingDeg: number | null,
 ): number {
-  const offsetMismatch =
-    Math.max(0, offsetM - FREE_OFFSET_M) / (MAX_OFFSET_M - FREE_OFFSET_M);
+  const offsetMismatch = Math.max(0, offsetM - FREE_OFFSET_M) / (MAX_OFFSET_M - FREE_OFFSET_M);
   if (headingDeg === null) return offsetMismatch;
   const { start, end } = findEdge(line, alongM);
   const angleDeg = computeTurnAngleDeg(headingDeg, computeBearingDeg(start, end));

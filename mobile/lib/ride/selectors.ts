@@ -60,8 +60,14 @@ export function getDistanceToStartM({ route, fix, hasJoinedRoute }: RideState): 
   return fix && !hasJoinedRoute ? computeDistanceM(fix, interpolatePosition(route.line, 0)) : null;
 }
 
-/** Returns null unless the route stops short of the destination. */
-export function getDestinationGapM({ route: { line }, destination }: RideState): number | null {
+/** For a rider who has arrived. Returns null unless the route stops short of the destination. */
+export function getDestinationGapM({
+  route: { line },
+  destination,
+  pose,
+}: RideState): number | null {
   const gapM = computeDistanceM(interpolatePosition(line, line.lengthM), destination);
-  return gapM >= MIN_DESTINATION_GAP_M ? gapM : null;
+  const isShort =
+    Math.min(gapM, computeDistanceM(pose.position, destination)) >= MIN_DESTINATION_GAP_M;
+  return isShort ? gapM : null;
 }

@@ -18,13 +18,14 @@ export function composeSpeechText({ state, events }: RideUpdate, units: Distance
 }
 
 function describeEvent(event: RideEvent, state: RideState, units: DistanceUnits): string[] {
+  const destination = state.destination.label;
   const describeDistance = (
     key: 'startAway' | 'destinationAway',
     distanceM: number | null,
   ): string[] =>
     distanceM === null
       ? []
-      : [t(`ride.${key}`, { distance: formatSpokenDistance(distanceM, units) })];
+      : [t(`ride.${key}`, { distance: formatSpokenDistance(distanceM, units), destination })];
 
   switch (event.type) {
     case 'departed':

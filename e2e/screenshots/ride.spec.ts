@@ -1,0 +1,52 @@
+import { LANDMARKS, SAMPLE_TRIP, test } from '../fixtures';
+import { startSampleRide } from '../harness/ride';
+
+test('riding to the destination', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp();
+  await startSampleRide(page);
+  await phone.rideAlongRoute(700);
+  await captureScreen('ride');
+
+  await phone.moveOffRoute(80);
+  await captureScreen('ride-off-route');
+
+  await phone.moveOffRoute(0);
+  await page.getByRole('button', { name: 'Steps' }).click();
+  await captureScreen('ride-steps');
+
+  await phone.rideAlongRoute(Infinity);
+  await page
+    .getByRole('button', { name: /Bike rack.*\d+ m/ })
+    .first()
+    .waitFor();
+  await captureScreen('ride-arrival');
+});
+
+test('riding with poor reception', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp({ position: LANDMARKS.theatre.position });
+  await startSampleRide(page, SAMPLE_TRIP.origin.name);
+  await phone.updateSettings({ isOnline: false });
+  await page.getByRole('button', { name: 'Re-route from here' }).click();
+  await captureScreen('ride-offline-before-start');
+
+  await phone.moveOffRoute(0);
+  while (await page.getByText(/^Then |^You have arrived/).isHidden())
+    await phone.rideAlongRoute(100);
+  await phone.updateSettings({ accuracyM: 90 });
+  await page.getByText('Weak GPS signal').waitFor();
+  await page.mouse.move(100, 330);
+  await page.mouse.down();
+  await page.mouse.move(130, 330, { steps: 3 });
+  await page.mouse.up();
+  await captureScreen('ride-weak-signal');
+
+  await phone.launchApp();
+  await page.getByText('Resume your ride?').waitFor();
+  await captureScreen('ride-resume');
+});
+
+test('riding without location', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp({ locationAccess: 'denied' });
+  await startSampleRide(page, SAMPLE_TRIP.origin.name);
+  await captureScreen('ride-location-denied');
+});
