@@ -3,6 +3,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { ResumeRideOffer } from '@/components/ride/ResumeRideOffer';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { MapScreen } from '@/screens/MapScreen';
 import { PlannerScreen } from '@/screens/PlannerScreen';
@@ -16,6 +17,12 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  layout: ({ children }) => (
+    <>
+      {children}
+      <ResumeRideOffer />
+    </>
+  ),
   screenOptions: { headerShown: false },
   screens: { Map: MapScreen, Planner: PlannerScreen, Profile: ProfileScreen },
 });
