@@ -10,7 +10,7 @@ export const MIN_ZOOM_BY_KIND = {
   waterway: 10,
   districtName: 10,
   street: 10,
-  parkName: 13,
+  parkName: 14,
   path: 13,
   building: 14,
 };
