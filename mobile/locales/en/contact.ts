@@ -1,1 +1,21 @@
-export const contact = {};
+export const contact = {
+  title: 'Contact',
+  emptyTitle: 'Talk to the team',
+  emptyMessage: 'Ask a question or share an idea. Our answer appears here.',
+  newMessage: 'New message',
+  editMessage: 'Edit message',
+  subject: 'Subject',
+  subjectPlaceholder: 'What is it about?',
+  message: 'Message',
+  messagePlaceholder: 'How can we help?',
+  guestHint: 'No account needed. The answer appears under Contact on this phone.',
+  userHint: 'The answer appears under Contact in your Profile.',
+  send: 'Send',
+  reply: 'Write a reply',
+  you: 'You',
+  team: 'Pedalane team',
+  preview: '{{authorName}}: {{text}}',
+  messageCaption: '{{authorName}} · {{date}}, {{time}}',
+  missingTitle: 'This conversation is not available',
+  missingMessage: 'It was deleted, or it belongs to an account that is signed out.',
+};
