@@ -9,8 +9,10 @@ import { PickedPlaceSheet } from '@/components/planner/PickedPlaceSheet';
 import { Icon } from '@/components/ui/Icon';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createRiderMarker } from '@/components/ui/mapMarkers';
+import { useStoredValue } from '@/contexts/LocalStoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { CameraTarget, MapViewport } from '@/lib/device/mapView';
+import { lastCameraEntry } from '@/lib/hooks/useMapCamera';
 import { useRiderPosition } from '@/lib/hooks/useRiderPosition';
 import { t } from '@/lib/i18n';
 import type { WaypointField } from '@/lib/planner/place';
@@ -19,7 +21,6 @@ const STREET_ZOOM = 16;
 const PIN_SIZE = 48;
 /** The glyph's tip ends this far above its box. */
 const PIN_TIP_OFFSET = 4;
-const WORLD = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
 type PlacePickerScreenProps = StaticScreenProps<{
   field: WaypointField;
@@ -32,7 +33,7 @@ export function PlacePickerScreen({ route }: PlacePickerScreenProps): ReactNode 
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
   const riderPosition = useRiderPosition();
-  const lastViewedArea = WORLD;
+  const lastViewedArea = useStoredValue(lastCameraEntry);
   const [cameraTarget, setCameraTarget] = useState<CameraTarget>(
     initialCenter ? { center: initialCenter, zoom: STREET_ZOOM } : lastViewedArea,
   );

@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { lastCameraEntry } from '@/lib/hooks/useMapCamera';
 import { mockApi } from '@/test/mockApi';
 import {
   choosePlace,
@@ -53,6 +55,16 @@ describe('requests', () => {
     expect(getSearchParams()).toEqual([{ q: 'har', lat: routeOrigin.lat, lng: routeOrigin.lng }]);
   });
 
+  it('searches near the last viewed area when location is denied', async () => {
+    const center = getPositionAt([0, 9000]);
+    await AsyncStorage.setItem(lastCameraEntry.key, JSON.stringify({ center, zoom: 12 }));
+    await openPlanner({ access: 'denied' });
+
+    await choosePlace('From', hartStreet);
+
+    expect(getSearchParams()).toMatchObject([center]);
+  });
+
   it('searches near the place in the other field', async () => {
     await openPlanner();
     await choosePlace('To', routeDestination);
@@ -89,7 +101,7 @@ describe('results', () => {
 
     await pressButton('Clear text');
 
-    expect(screen.queryByText('Harbour')).toBeNull();
+    await waitFor(() => expect(screen.queryAllByText('Harbour').length).toBe(0));
   });
 
   it('ignores the late response of an earlier text', async () => {

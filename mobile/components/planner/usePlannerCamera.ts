@@ -1,14 +1,15 @@
 import { computeDistanceM, convertToPosition, decodePolyline, type Position } from '@pedalane/core';
 import { useMemo } from 'react';
 
+import { useStoredValue } from '@/contexts/LocalStoreContext';
 import { useRoutePlan } from '@/contexts/RoutePlanContext';
 import type { CameraTarget } from '@/lib/device/mapView';
 import { useCoarsePosition } from '@/lib/hooks/useCoarsePosition';
+import { lastCameraEntry } from '@/lib/hooks/useMapCamera';
 
 const SINGLE_PLACE_ZOOM = 15;
 /** Fitting positions that are closer would zoom in until no street shows. */
 const MIN_FITTED_DISTANCE_M = 200;
-const WORLD = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
 /** Shows the selected route, or else the chosen places. Each change of the plan moves the camera back. */
 export function usePlannerCamera(
@@ -18,7 +19,7 @@ export function usePlannerCamera(
   const { plan } = useRoutePlan();
   // A rider who is studying a route must not lose the camera to a new fix.
   const rider = useCoarsePosition(polyline ? null : riderPosition);
-  const lastViewedArea = WORLD;
+  const lastViewedArea = useStoredValue(lastCameraEntry);
 
   return useMemo(() => {
     const positions = [plan.origin, plan.destination]

@@ -4,9 +4,14 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
 import { useHttpClient } from '@/contexts/ApiContext';
+import { useStoredValue } from '@/contexts/LocalStoreContext';
 import { searchPlaces } from '@/lib/api/geocoding';
 
+import { lastCameraEntry } from './useMapCamera';
+
 const DEBOUNCE_MS = 200;
+/** The centre of a wider view says nothing about where the rider is. */
+const MIN_FOCUS_ZOOM = 7;
 
 export interface PlaceSearch {
   /** Null before the first response. The previous results stay while the next ones load. */
@@ -17,9 +22,11 @@ export interface PlaceSearch {
   retrySearch: () => void;
 }
 
-/** Results near `focus` come first. */
-export function usePlaceSearch(text: string, focus: Position | null): PlaceSearch {
+/** Results near `position` come first, or near the last viewed area when it is null. */
+export function usePlaceSearch(text: string, position: Position | null): PlaceSearch {
   const client = useHttpClient();
+  const lastCamera = useStoredValue(lastCameraEntry);
+  const focus = position ?? (lastCamera.zoom >= MIN_FOCUS_ZOOM ? lastCamera.center : null);
   const query = text.trim().length < SEARCH_QUERY_LENGTH.min ? '' : text.trim();
   const params = { q: useDebouncedQuery(query), lat: focus?.lat, lng: focus?.lng };
 
