@@ -33,7 +33,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create unique index points_osm_key on points (osm_key) where osm_key is not null;
 
     create table feed_stations (
-      point_id uuid primary key references points,
+      point_id uuid primary key references points on delete cascade,
       feed_url text not null,
       station_id text not null,
       is_listed boolean not null,
@@ -41,7 +41,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table station_statuses (
-      point_id uuid primary key references points,
+      point_id uuid primary key references points on delete cascade,
       bikes_available integer not null,
       docks_available integer,
       reported_at timestamptz not null

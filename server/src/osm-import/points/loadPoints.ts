@@ -32,11 +32,12 @@ export async function loadPoints({ extract, database, copyRows }: ImportContext)
 }
 
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
-  for await (const { osmId, tags, geometry } of streamFeatures(extract, POINT_TAG_FILTERS)) {
+  for await (const feature of streamFeatures(extract, POINT_TAG_FILTERS)) {
+    const { osmId, tags, geometry } = feature;
     for (const category of getPointCategories(tags)) {
       // The key omits other categories, so that a rack that becomes guarded keeps its id.
       const osmKey = category === 'store' ? `${osmId}/store` : osmId;
-      const { name, address, hours, notes } = getPointTexts(tags, category);
+      const { name, address, hours, notes } = getPointTexts(feature, category);
       yield [osmKey, category, name, address, hours, notes, JSON.stringify(geometry)];
     }
   }

@@ -7,7 +7,9 @@ import {
   type PointDraft,
 } from '@pedalane/core';
 
+import { formatAddress } from '../../geocoding/labels';
 import { normalizeImportedText } from '../../points/importedText';
+import type { OsmFeature } from '../streamFeatures';
 import type { OsmTags } from '../types';
 import { formatOpeningHours } from './openingHours';
 
@@ -26,20 +28,23 @@ const TAG_NOTES: [key: string, value: string, note: string][] = [
   ['access', 'permit', 'A permit is needed.'],
 ];
 
-export function getPointTexts(tags: OsmTags, category: PointCategory): PointTexts {
+export function getPointTexts(feature: OsmFeature, category: PointCategory): PointTexts {
+  const { tags } = feature;
   // Every station of a network has the same brand, so the street tells them apart better.
   const name = category === 'bikeShare' ? tags.name : (tags.name ?? tags.brand);
   return {
     name: normalizeImportedText(name ?? '', POINT_NAME_LENGTH),
-    address: normalizeImportedText(formatAddress(tags), POINT_ADDRESS_LENGTH),
+    address: normalizeImportedText(formatFeatureAddress(feature), POINT_ADDRESS_LENGTH),
     hours: normalizeImportedText(formatOpeningHours(tags.opening_hours), POINT_HOURS_LENGTH),
     notes: normalizeImportedText(formatNotes(tags, category), POINT_NOTES_LENGTH),
   };
 }
 
-function formatAddress(tags: OsmTags): string {
-  const street = tags['addr:street'] ?? tags['addr:place'];
-  return street ? `${tags['addr:housenumber'] ?? ''} ${street}` : '';
+function formatFeatureAddress({ tags, geometry }: OsmFeature): string {
+  const street = tags['addr:street'] ?? tags['addr:place'] ?? '';
+  const houseNumber = tags['addr:housenumber'];
+  const [lng = 0, lat = 0] = geometry.coordinates.flat(3);
+  return street && houseNumber ? formatAddress(street, houseNumber, { lat, lng }) : street;
 }
 
 function formatNotes(tags: OsmTags, category: PointCategory): string {

@@ -17,14 +17,13 @@ export async function createFeatureTable(database: Database): Promise<void> {
   `.execute(database);
 }
 
-/** Creates `staged_points` from `point_features`, in which COPY stored empty texts as null. */
+/** Creates `staged_points`, giving each feature a position, and a street if it has no address. */
 export async function stagePoints(database: Database): Promise<void> {
   await sql`
     create temporary table staged_points on commit drop as
-    select osm_key, category, coalesce(name, '') as name,
+    select osm_key, category, name, hours, notes,
       round(st_y(location)::numeric, 7)::float as lat, round(st_x(location)::numeric, 7)::float as lng,
-      coalesce(address, find_nearest_street_name(location), '') as address,
-      coalesce(hours, '') as hours, coalesce(notes, '') as notes
+      coalesce(nullif(address, ''), find_nearest_street_name(location), '') as address
     from point_features, st_pointonsurface(st_geomfromgeojson(geojson)) as feature (location);
 
     create unique index on staged_points (osm_key);
