@@ -1,3 +1,5 @@
+import './phoneScreen.css';
+
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, Text, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';

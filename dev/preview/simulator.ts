@@ -44,10 +44,9 @@ export function createSimulator(
   { apiUrl, startPosition }: PreviewConfig,
   { position = startPosition, ...initialSettings }: LaunchOptions,
 ): Simulator {
-  let state = { ...INITIAL_STATE, ...initialSettings };
+  let state = INITIAL_STATE;
   const changes = createEmitter();
   const connectivity = createFakeConnectivity();
-  connectivity.setOnline(state.isOnline);
   const location = createFakeLocation(() =>
     updateState({ openSettingsCount: state.openSettingsCount + 1 }),
   );
@@ -57,6 +56,17 @@ export function createSimulator(
     changes.emit();
   }
 
+  function updateSettings(settings: Partial<DeviceSettings>): void {
+    updateState(settings);
+    if (settings.isOnline !== undefined) connectivity.setOnline(settings.isOnline);
+    if (settings.locationAccess) {
+      // A rider changes the access in the system settings, and then returns to the app.
+      location.setAccess(settings.locationAccess);
+      leaveAndResumeApp();
+    }
+  }
+
+  updateSettings(initialSettings);
   return {
     services: {
       apiUrl,
@@ -87,12 +97,7 @@ export function createSimulator(
     rider: createSimulatedRider(location, position, () => state),
     getState: () => state,
     subscribe: changes.subscribe,
-    updateSettings: (settings) => {
-      updateState(settings);
-      if (settings.isOnline !== undefined) connectivity.setOnline(settings.isOnline);
-      // A rider changes the access in the system settings, and then returns to the app.
-      if (settings.locationAccess) leaveAndResumeApp();
-    },
+    updateSettings,
     leaveAndResumeApp,
     findVisibleMap,
   };
