@@ -1,13 +1,14 @@
 import { sql, type Kysely } from 'kysely';
 
+const CATEGORIES = ['bikeShare', 'guardedParking', 'rack', 'repair', 'store', 'fuelAir'].map(
+  (category) => sql.lit(category),
+);
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create extension if not exists btree_gist;
-
     create table points (
       id uuid primary key default gen_random_uuid(),
-      category text not null
-        check (category in ('bikeShare', 'guardedParking', 'rack', 'repair', 'store', 'fuelAir')),
+      category text not null check (category in (${sql.join(CATEGORIES)})),
       name text not null,
       lat double precision not null,
       lng double precision not null,
@@ -26,7 +27,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       updated_at timestamptz not null default now()
     );
     create index points_active_location on points using gist (location) where status = 'active';
-    create index points_active_category_location on points using gist (category, location)
+    create index points_active_position on points using spgist (point(lng, lat))
       where status = 'active';
     create index points_station_location on points using gist (location)
       where category = 'bikeShare';
@@ -47,4 +48,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       reported_at timestamptz not null
     );
   `.execute(database);
+
+  // With these, a filter on a rare category does not scan the points of the others.
+  for (const category of CATEGORIES) {
+    await sql`
+      create index on points using spgist (point(lng, lat))
+      where status = 'active' and category = ${category}
+    `.execute(database);
+  }
 }
