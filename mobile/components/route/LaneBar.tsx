@@ -36,14 +36,14 @@ export function LaneBar({ sections, travelledM = 0, style }: LaneBarProps): Reac
       <Svg
         width="100%"
         height={BAR_HEIGHT}
-        viewBox={`0 0 ${lengthM - gapM} 1`}
+        viewBox={`0 0 ${lengthM} 1`}
         preserveAspectRatio="none"
       >
         {drawnSections.map(({ kind, startM, endM }) => (
           <Rect
             key={startM}
             x={startM}
-            width={Math.max(0, endM - startM - gapM)}
+            width={Math.max(0, endM - startM - (endM < lengthM ? gapM : 0))}
             height={1}
             fill={colors.lane[kind]}
           />
