@@ -1,6 +1,8 @@
 import { readConfig, storageConfigSchema } from '../config';
 import type { ImportOptions } from '../osm-import/types';
 
+export const RESTART_NOTICE = 'A running server keeps its routing graph until you restart it.';
+
 /** Returns the options of an import that prints its progress, and that a signal interrupts. */
 export function createImportOptions(): ImportOptions {
   const config = readConfig(storageConfigSchema);

@@ -1,5 +1,5 @@
 import { importRegion } from '../osm-import/importRegion';
-import { createImportOptions } from './importOptions';
+import { createImportOptions, RESTART_NOTICE } from './importOptions';
 import { parseArguments, resolvePathArgument } from './parseArguments';
 import { OperatorError, runCommand } from './runCommand';
 
@@ -19,4 +19,5 @@ await runCommand(async () => {
     regionName: values.region,
     force: values.force,
   });
+  console.log(RESTART_NOTICE);
 });

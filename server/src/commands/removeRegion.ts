@@ -1,5 +1,5 @@
 import { removeRegions } from '../osm-import/removeRegions';
-import { createImportOptions } from './importOptions';
+import { createImportOptions, RESTART_NOTICE } from './importOptions';
 import { parseArguments } from './parseArguments';
 import { OperatorError, runCommand } from './runCommand';
 
@@ -10,4 +10,5 @@ await runCommand(async () => {
   if (regionNames.length === 0) throw new OperatorError(USAGE);
 
   await removeRegions({ ...createImportOptions(), regionNames });
+  console.log(RESTART_NOTICE);
 });

@@ -1,6 +1,5 @@
 import { pipeline } from 'node:stream/promises';
 
-import { stringify } from 'csv-stringify/sync';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
@@ -8,9 +7,7 @@ import { connectPool, createQueryBuilder, type Database } from '../database/conn
 import type { CopyRows } from './types';
 
 /** Each write to a COPY stream is one protocol message and one system call. */
-const COPY_BATCH_ROW_COUNT = 1000;
-/** COPY reads an empty, unquoted field as NULL, which `''` and `false` must not become. */
-const CSV_OPTIONS = { quoted_string: true, cast: { boolean: String } };
+const COPY_BATCH_ROW_COUNT = 200;
 
 /** The connection check ends a long statement of a killed import, which frees its locks. */
 const SESSION_SETTINGS = `
@@ -18,7 +15,8 @@ const SESSION_SETTINGS = `
   set statement_timeout = 0;
   set idle_in_transaction_session_timeout = 0;
   set work_mem = '32MB';
-  set jit = off;
+  set temp_buffers = '256MB';
+  set gin_pending_list_limit = '64MB';
 `;
 
 export interface ImportConnection {
@@ -71,10 +69,17 @@ function wrapClient(client: pg.PoolClient): ImportConnection {
 async function* formatCsvBatches(
   rows: AsyncIterable<unknown[]> | unknown[][],
 ): AsyncGenerator<string> {
-  const batch: unknown[][] = [];
+  const batch: string[] = [];
   for await (const row of rows) {
-    batch.push(row);
-    if (batch.length === COPY_BATCH_ROW_COUNT) yield stringify(batch.splice(0), CSV_OPTIONS);
+    batch.push(`${row.map(formatCsvField).join()}\n`);
+    if (batch.length === COPY_BATCH_ROW_COUNT) yield batch.splice(0).join('');
   }
-  yield stringify(batch, CSV_OPTIONS);
+  yield batch.join('');
+}
+
+/** COPY reads only an unquoted, empty field as NULL. */
+function formatCsvField(value: unknown): string {
+  if (value === null || value === undefined) return '';
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return `"${text.replaceAll('"', '""')}"`;
 }

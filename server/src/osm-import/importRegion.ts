@@ -60,7 +60,7 @@ export async function importRegion(options: RegionImportOptions): Promise<void> 
       await runStage(session, 'Coverage', () => saveRegion(context, region));
       await rebuildData({ ...session, database }, extract);
     });
-    session.reportProgress(`Imported region "${name}". Restart the server to use the new graph.`);
+    session.reportProgress(`Imported region "${name}".`);
   });
 }
 

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 
 import { OperatorError } from '../commands/runCommand';
-import { createDirectory, getExtractPath, getGraphDirectory, syncDirectory } from './dataDirectory';
+import { buildGraph } from './buildGraph';
+import { getExtractPath, getGraphDirectory } from './dataDirectory';
 import type { ImportSession } from './importSession';
 import { loadLaneChains } from './lanes/loadLaneChains';
 import { loadLaneSegments } from './lanes/loadLaneSegments';
 import { mergeExtracts } from './mergeExtracts';
 import { loadPoints } from './points/loadPoints';
-import { buildRoutingGraph } from './routing-graph/buildRoutingGraph';
 import { runStage } from './runStage';
 import { loadSearchIndex } from './search-index/loadSearchIndex';
 import type { MergedExtract } from './types';
@@ -26,12 +26,12 @@ export async function rebuildData(
     regionExtract && extractPaths.length === 1
       ? regionExtract
       : await runStage(session, 'Merging regions', () => mergeExtracts(session, extractPaths));
-  if (extractPaths.length === 0) return loadTables(session, extract);
+  if (extractPaths.length === 0) return runDatabaseStages(session, extract);
 
   // The first failure stops the other task, and both end before the transaction does.
   const failure = new AbortController();
   const signal = AbortSignal.any([session.signal, failure.signal]);
-  const tasks = [buildGraph, loadTables].map((runTask) =>
+  const tasks = [runGraphStage, runDatabaseStages].map((runTask) =>
     runTask({ ...session, signal }, { ...extract, signal }),
   );
   await Promise.all(tasks.map((task) => task.catch((error: unknown) => failure.abort(error))));
@@ -63,14 +63,12 @@ async function listExtractPaths({ database, dataDirectory }: ImportSession): Pro
   return regions.map(({ importId }) => getExtractPath(dataDirectory, importId));
 }
 
-async function buildGraph(session: ImportSession, extract: MergedExtract): Promise<void> {
+async function runGraphStage(session: ImportSession, extract: MergedExtract): Promise<void> {
   const graphDirectory = getGraphDirectory(session.dataDirectory, session.importId);
-  await createDirectory(graphDirectory);
-  await runStage(session, 'Routing graph', () => buildRoutingGraph(extract, graphDirectory));
-  await syncDirectory(graphDirectory);
+  await runStage(session, 'Routing graph', () => buildGraph(extract, graphDirectory));
 }
 
-async function loadTables(session: ImportSession, extract: MergedExtract): Promise<void> {
+async function runDatabaseStages(session: ImportSession, extract: MergedExtract): Promise<void> {
   const context = { extract, database: session.database, copyRows: session.copyRows };
   await runStage(session, 'Lane segments', () => loadLaneSegments(context));
   await runStage(session, 'Lane chains', () => loadLaneChains(context));

@@ -19,9 +19,7 @@ export async function removeRegions(options: RegionRemovalOptions): Promise<void
       await database.deleteFrom('regions').where('name', 'in', names).execute();
       await rebuildData({ ...session, database });
     });
-    session.reportProgress(
-      `Removed ${names.join(', ')}. Restart the server to stop routing there.`,
-    );
+    session.reportProgress(`Removed ${names.join(', ')}.`);
   });
 }
 

@@ -22,6 +22,7 @@ const EXPORT_CONFIG = {
 export interface OsmFeature {
   /** `n1`, `w2` or `r3`. */
   osmId: string;
+  /** Also holds osmium's `@type` and `@id`. */
   tags: OsmTags;
   geometry: Point | LineString | MultiPolygon;
 }
@@ -44,9 +45,8 @@ export async function* streamFeatures(
   for await (const line of streamOsmiumLines([...args, '-f', 'geojsonseq'], extract.signal)) {
     // Without any feature, osmium writes one empty line.
     if (!line) continue;
-    const { geometry, properties } = JSON.parse(line) as ExportedFeature;
-    const { '@type': type, '@id': id, ...tags } = properties;
-    yield { osmId: `${type[0]}${id}`, tags, geometry };
+    const { geometry, properties: tags } = JSON.parse(line) as ExportedFeature;
+    yield { osmId: `${tags['@type'][0]}${tags['@id']}`, tags, geometry };
   }
 }
 
