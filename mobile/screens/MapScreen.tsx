@@ -1,6 +1,5 @@
-import { containsPosition } from '@pedalane/core';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterChips, type MapFilter } from '@/components/map/FilterChips';
@@ -9,18 +8,16 @@ import { MapOverlay } from '@/components/map/MapOverlay';
 import { PointMap } from '@/components/map/PointMap';
 import { PointSheet } from '@/components/map/PointSheet';
 import { StackSheet } from '@/components/map/StackSheet';
-import { useAreaStatus } from '@/lib/hooks/useAreaStatus';
+import { useAreaState } from '@/lib/hooks/useAreaState';
 import { useMapArea } from '@/lib/hooks/useMapArea';
 import { useMapCamera } from '@/lib/hooks/useMapCamera';
 import { useMapLanes } from '@/lib/hooks/useMapLanes';
 import { useMapPoints } from '@/lib/hooks/useMapPoints';
 import { useMapSelection, type MapParams } from '@/lib/hooks/useMapSelection';
-import { usePoint } from '@/lib/hooks/usePoint';
 import { useRiderPosition } from '@/lib/hooks/useRiderPosition';
 import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 
 const CHIP_ROW_HEIGHT = 52;
-const MIN_SELECTION_ZOOM = 15;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -29,44 +26,37 @@ export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
   const [filter, setFilter] = useState<MapFilter>({ categories: [], showsLanes: true });
 
   const riderPosition = useRiderPosition();
-  const { camera, moveCamera, ...cameraControl } = useMapCamera(riderPosition);
+  const { camera, ...cameraControl } = useMapCamera(riderPosition);
   const area = useMapArea(camera);
   const laneLines = useMapLanes(area, filter.showsLanes);
-  const { points, isTruncated, query: areaQuery } = useMapPoints(area, filter.categories);
-  const areaStatus = useAreaStatus(areaQuery, camera);
-
-  const pointId = route.params?.pointId;
-  const { stackPoints, isSheetOpen, selectPoints } = useMapSelection(pointId);
-  const pointQuery = usePoint(pointId);
-  const selectedPoint = pointQuery.data ?? points.find(({ id }) => id === pointId);
-  const sheetProps = { onClose: () => selectPoints([]), onCoveredHeightChange: setSheetHeight };
-
-  const { lat, lng } = selectedPoint ?? stackPoints?.[0] ?? {};
-  const getSelectionZoom = useEffectEvent(() => Math.max(camera?.zoom ?? 0, MIN_SELECTION_ZOOM));
-  useEffect(() => {
-    if (lat === undefined || lng === undefined) return;
-    moveCamera({ center: { lat, lng }, zoom: getSelectionZoom() });
-  }, [lat, lng, moveCamera]);
+  const mapPoints = useMapPoints(area, filter.categories);
+  const areaState = useAreaState(mapPoints, camera);
+  const { openSheet, point, pointQuery, stackPoints, selectPoints } = useMapSelection(
+    route.params?.pointId,
+    mapPoints.points,
+    cameraControl.centerOnSelection,
+  );
+  const closeSheet = (): void => selectPoints([]);
 
   return (
     <>
       <PointMap
         area={area}
-        points={points}
-        isTruncated={isTruncated}
+        points={mapPoints.points}
+        isTruncated={mapPoints.isTruncated}
         laneLines={laneLines}
-        selectedPoint={selectedPoint}
+        selectedPoint={point}
         riderPosition={riderPosition}
         cameraTarget={cameraControl.cameraTarget}
         padding={{
           top: insets.top + CHIP_ROW_HEIGHT,
-          bottom: isSheetOpen ? sheetHeight : tabBarClearance,
+          bottom: openSheet ? sheetHeight : tabBarClearance,
         }}
         onSelectPoints={selectPoints}
-        onZoomIn={moveCamera}
+        onZoomIn={cameraControl.moveCamera}
         onViewportChange={cameraControl.saveCamera}
         onGestureStart={cameraControl.stopLocating}
-        onPress={sheetProps.onClose}
+        onPress={closeSheet}
       />
       <MapOverlay
         chips={<FilterChips filter={filter} onChange={setFilter} />}
@@ -74,30 +64,28 @@ export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
           filter.showsLanes &&
           area && <LaneLegend zoomLevel={area.zoomLevel} hasLanes={laneLines.length > 0} />
         }
-        areaState={{
-          status: areaStatus === 'loading' && isTruncated ? 'truncated' : areaStatus,
-          hasPoints: points.some((point) => area && containsPosition(area.box, point)),
-          onRetry: () => void areaQuery.refetch(),
-          onAddPoint: () => {},
-        }}
-        isSheetOpen={isSheetOpen}
+        areaState={areaState}
+        isSheetOpen={openSheet !== undefined}
         isLocating={cameraControl.isLocating}
         onLocate={cameraControl.startLocating}
+        onAddPoint={() => {}}
       />
-      {pointId !== undefined && (
+      {openSheet === 'point' && (
         <PointSheet
-          point={selectedPoint}
+          point={point}
           error={pointQuery.error}
           riderPosition={riderPosition}
           onRetry={() => void pointQuery.refetch()}
-          {...sheetProps}
+          onClose={closeSheet}
+          onCoveredHeightChange={setSheetHeight}
         />
       )}
-      {stackPoints && (
+      {openSheet === 'stack' && (
         <StackSheet
           points={stackPoints}
-          onSelect={(point) => selectPoints([point])}
-          {...sheetProps}
+          onSelect={(stackPoint) => selectPoints([stackPoint])}
+          onClose={closeSheet}
+          onCoveredHeightChange={setSheetHeight}
         />
       )}
     </>

@@ -2,16 +2,12 @@ import type { ReactNode } from 'react';
 
 import { FloatingNotice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import type { AreaStatus } from '@/lib/hooks/useAreaStatus';
+import type { AreaState } from '@/lib/hooks/useAreaState';
 import { t } from '@/lib/i18n';
 
 import { MapHint } from './MapHint';
 
-export interface AreaState {
-  status: AreaStatus;
-  /** True if the cache has points to show in the area. */
-  hasPoints: boolean;
-  onRetry: () => void;
+interface AreaNoticeProps extends AreaState {
   onAddPoint: () => void;
 }
 
@@ -33,8 +29,13 @@ export function AreaHint({ status, hasPoints }: AreaState): ReactNode {
 }
 
 /** The states of an area that offer an action. */
-export function AreaNotice({ status, hasPoints, onRetry, onAddPoint }: AreaState): ReactNode {
-  const retryAction = { label: t('common.retry'), onPress: onRetry };
+export function AreaNotice({
+  status,
+  hasPoints,
+  retryRequests,
+  onAddPoint,
+}: AreaNoticeProps): ReactNode {
+  const retryAction = { label: t('common.retry'), onPress: retryRequests };
 
   switch (status) {
     case 'offline':

@@ -7,11 +7,12 @@ import { FloatingNotice } from '@/components/ui/Notice';
 import { GUTTER, MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { providesPosition } from '@/lib/device/location';
+import type { AreaState } from '@/lib/hooks/useAreaState';
 import { useLocationAccess } from '@/lib/hooks/useLocationAccess';
 import { t } from '@/lib/i18n';
 import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 
-import { AreaHint, AreaNotice, type AreaState } from './AreaMessages';
+import { AreaHint, AreaNotice } from './AreaMessages';
 import { MapHint } from './MapHint';
 
 /** The strip above the tab bar that holds Google's logo and the OpenStreetMap credit. */
@@ -24,6 +25,7 @@ interface MapOverlayProps {
   isSheetOpen: boolean;
   isLocating: boolean;
   onLocate: () => void;
+  onAddPoint: () => void;
 }
 
 /** The controls and messages that float over the Map tab. */
@@ -34,6 +36,7 @@ export function MapOverlay({
   isSheetOpen,
   isLocating,
   onLocate,
+  onAddPoint,
 }: MapOverlayProps): ReactNode {
   const { location } = useServices();
   const insets = useSafeAreaInsets();
@@ -67,7 +70,7 @@ export function MapOverlay({
       {!isSheetOpen && (
         <View style={[styles.bottom, { bottom: tabBarClearance + ATTRIBUTION_HEIGHT }]}>
           {legend}
-          <AreaNotice {...areaState} />
+          <AreaNotice {...areaState} onAddPoint={onAddPoint} />
           {isLocationBlocked && !isLocationNoticeDismissed && (
             <FloatingNotice
               icon="crosshairs-off"

@@ -9,6 +9,7 @@ import type { MapCamera } from '@/lib/map/mapArea';
 import type { StoreEntry } from '@/lib/storage/localStore';
 
 const RIDER_ZOOM = 16;
+const MIN_SELECTION_ZOOM = 15;
 
 /** The last viewed area of the Map tab; the world on a first launch. */
 export const lastCameraEntry: StoreEntry<MapCamera> = {
@@ -24,6 +25,7 @@ interface MapCameraControl {
   /** True while the camera waits for a position fix to centre on. */
   isLocating: boolean;
   moveCamera: (target: CameraTarget) => void;
+  centerOnSelection: (center: Position) => void;
   startLocating: () => void;
   stopLocating: () => void;
   saveCamera: (camera: MapCamera) => void;
@@ -52,6 +54,8 @@ export function useMapCamera(riderPosition: Position | null): MapCameraControl {
     cameraTarget,
     isLocating,
     moveCamera,
+    centerOnSelection: (center) =>
+      moveCamera({ center, zoom: Math.max(camera?.zoom ?? 0, MIN_SELECTION_ZOOM) }),
     startLocating: () => setIsLocating(true),
     stopLocating: () => setIsLocating(false),
     saveCamera: ({ center, zoom }) => {

@@ -17,7 +17,7 @@ import {
   type PointCache,
 } from '@/lib/map/pointCache';
 
-interface MapPoints {
+export interface MapPoints {
   /** The cached points of the categories. They stay while a request is pending or has failed. */
   points: Point[];
   /** True if `points` are only a sample. */

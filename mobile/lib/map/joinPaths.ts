@@ -1,4 +1,8 @@
 import Flatbush from 'flatbush';
+import minBy from 'lodash/minBy';
+
+/** Smaller than the default, which suits a search that finds only a few ends. */
+const INDEX_NODE_SIZE = 6;
 
 interface Vertex {
   x: number;
@@ -7,13 +11,13 @@ interface Vertex {
 
 export type Path = Vertex[];
 
-/** Joins paths end to end wherever two ends are at most `maxGap` apart, the nearest first. */
+/** Joins paths end to end wherever two ends are within `maxGap` on each axis, nearest first. */
 export function joinPaths(paths: Path[], maxGap: number): Path[] {
   const ends = paths.flatMap((path) =>
     [...path.slice(0, 1), ...path.slice(-1)].map((vertex) => ({ vertex, path })),
   );
   if (ends.length === 0) return [];
-  const endIndex = new Flatbush(ends.length);
+  const endIndex = new Flatbush(ends.length, INDEX_NODE_SIZE);
   for (const { vertex } of ends) endIndex.add(vertex.x, vertex.y);
   endIndex.finish();
   const unjoinedPaths = new Set(paths);
@@ -21,10 +25,12 @@ export function joinPaths(paths: Path[], maxGap: number): Path[] {
   /** Removes the nearest path from `unjoinedPaths`, and returns it starting at its nearer end. */
   function takeNearestPath(tail: Vertex | undefined): Path | undefined {
     if (!tail) return undefined;
-    const end = endIndex
-      .neighbors(tail.x, tail.y, Infinity, maxGap)
-      .map((index) => ends[index])
-      .find((candidate) => candidate && unjoinedPaths.has(candidate.path));
+    const { x, y } = tail;
+    const freeEnds = endIndex
+      .search(x - maxGap, y - maxGap, x + maxGap, y + maxGap)
+      .flatMap((index) => ends[index] ?? [])
+      .filter(({ path }) => unjoinedPaths.has(path));
+    const end = minBy(freeEnds, ({ vertex }) => Math.hypot(vertex.x - x, vertex.y - y));
     if (!end) return undefined;
     unjoinedPaths.delete(end.path);
     return end.vertex === end.path[0] ? end.path : [...end.path].reverse();

@@ -87,6 +87,12 @@ export async function insertUnlinkedStations(
 
 /** The feed decides a station's name and position, and its address unless OSM has the station. */
 export async function updateStationPoints(transaction: Database): Promise<void> {
+  await sql`
+    update staged_stations
+    set address = coalesce(find_nearest_street_name(st_point(lng, lat, 4326)), '')
+    where address = ''
+  `.execute(transaction);
+
   const values = sql`(
     coalesce(nullif(station.name, ''), points.name),
     case when points.is_in_extract then points.address else station.address end,
