@@ -31,7 +31,7 @@ export function PlannerSheet({
       <RouteActions option={search.selectedRoute.option} destination={search.trip.destination} />
     );
     return (
-      <Sheet hasTabBar collapsedContentHeight={0} footer={actions} {...sheetProps}>
+      <Sheet key="options" hasTabBar collapsedContentHeight={0} footer={actions} {...sheetProps}>
         <RouteCards search={search} onSelect={onSelectRoute} />
       </Sheet>
     );

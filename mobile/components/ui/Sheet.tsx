@@ -11,7 +11,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
@@ -53,8 +53,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const screenHeight = useSafeAreaFrame().height;
   const { bottomMargin, bottomPadding } = useBottomSpacing(hasTabBar);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(bottomPadding);
+  const [contentHeight, measureContent] = useMeasuredHeight(0);
+  const [footerHeight, measureFooter] = useMeasuredHeight(bottomPadding);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const frameHeight = HANDLE_AREA_HEIGHT + footerHeight;
@@ -73,10 +73,7 @@ export function Sheet({
   }, [coveredHeight, onCoveredHeightChange]);
 
   const measuredFooter = (
-    <View
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, { paddingBottom: bottomPadding }]}
-    >
+    <View onLayout={measureFooter} style={[styles.footer, { paddingBottom: bottomPadding }]}>
       {footer}
     </View>
   );
@@ -105,17 +102,24 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: footerHeight }}
         >
-          <View
-            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-            onAccessibilityEscape={onDismiss}
-            style={styles.content}
-          >
+          <View onLayout={measureContent} onAccessibilityEscape={onDismiss} style={styles.content}>
             {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </FooterContext>
   );
+}
+
+/** Ignores the empty layout of a hidden screen, so that the sheet keeps its size behind another one. */
+function useMeasuredHeight(initialHeight: number): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(initialHeight);
+
+  function measureHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width !== 0) setHeight(layout.height);
+  }
+
+  return [height, measureHeight];
 }
 
 /** A sheet ends above a docked tab bar, and runs behind a floating tab bar or the home bar. */
