@@ -20,6 +20,8 @@ import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 
 const SCREEN_MARGIN = spacing.sm;
 const HANDLE_AREA_HEIGHT = 21;
+/** BottomSheet runs a configuration with a `duration`, as the theme's springs have, as a timing. */
+const SPRING = { mass: 1, stiffness: 400, damping: 36, overshootClamping: true };
 
 interface SheetProps extends PropsWithChildren {
   /** Stays at the bottom while the content scrolls. */
@@ -89,6 +91,7 @@ export function Sheet({
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enablePanDownToClose={onDismiss !== undefined}
+        animationConfigs={SPRING}
         bottomInset={bottomMargin}
         onChange={(index) => setIsCollapsed(isCollapsible && index === 0)}
         onClose={onDismiss}
