@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { OperatorError } from '@pedalane/server/commands/runCommand';
 import { execa } from 'execa';
@@ -8,6 +9,7 @@ import { LOOPBACK_ADDRESS } from './network';
 
 const PREVIEW_DIRECTORY = import.meta.dirname;
 const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../mobile');
+const STATUS_POLL_INTERVAL_MS = 250;
 
 const runOffline = execa({
   preferLocal: true,
@@ -45,6 +47,12 @@ export async function runMetroServers(
     }),
   ];
 
+  const firstExit = Promise.race(subprocesses).then(({ cwd, exitCode }) => {
+    if (!signal.aborted) throw new OperatorError(`Metro in ${cwd} exited with code ${exitCode}.`);
+  });
+
+  await Promise.race([firstExit, Promise.all([ports.metro, ports.preview].map(waitForMetro))]);
+  signal.throwIfAborted();
   console.log(`
   Browser preview      http://localhost:${ports.preview}
   Metro for the phone  http://${host}:${ports.metro}
@@ -52,7 +60,11 @@ export async function runMetroServers(
 
   Ctrl-C stops everything.
 `);
-  const { cwd, exitCode } = await Promise.race(subprocesses);
-  if (!signal.aborted) throw new OperatorError(`Metro in ${cwd} exited with code ${exitCode}.`);
-  await Promise.all(subprocesses);
+  await Promise.all([firstExit, ...subprocesses]);
+}
+
+async function waitForMetro(port: number): Promise<void> {
+  while (!(await fetch(`http://localhost:${port}/status`).catch(() => null))) {
+    await delay(STATUS_POLL_INTERVAL_MS);
+  }
 }

@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import path from 'node:path';
 
 import { parseArguments, resolvePathArgument } from '@pedalane/server/commands/parseArguments';
 import { OperatorError } from '@pedalane/server/commands/runCommand';
@@ -37,16 +38,17 @@ await runUntilInterrupted(async (signal) => {
   ]);
 
   const postgresUrl = readPostgresUrl();
+  const dataDirectory = path.join(DEV_DATA_DIRECTORY, databaseName);
   if (values.reset) {
     await dropDatabase(postgresUrl, databaseName);
-    await rm(DEV_DATA_DIRECTORY, { recursive: true, force: true });
+    await rm(dataDirectory, { recursive: true, force: true });
   }
   if (!(await hasDatabase(postgresUrl, databaseName)))
     await createDatabase(postgresUrl, databaseName);
 
   const backend = await startBackend({
     databaseUrl: getDatabaseUrl(postgresUrl, databaseName),
-    dataDirectory: DEV_DATA_DIRECTORY,
+    dataDirectory,
     osmPath: values.osm === undefined ? undefined : resolvePathArgument(values.osm),
     apiHost: values.lan ? ANY_ADDRESS : LOOPBACK_ADDRESS,
     ports,
