@@ -1,5 +1,101 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import {
+  createContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 
+import { fetchUser, revokeToken } from '@/lib/api/account';
+import { authorizeRequests } from '@/lib/api/client';
+import type { Credentials, SessionUser } from '@/lib/session/credentials';
+import { openSessionStore, type SessionStore } from '@/lib/session/sessionStore';
+
+import { useHttpClient } from './ApiContext';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+/** The first element of each query key whose data is cleared when the user changes. */
+export const ACCOUNT_QUERY_SCOPE = 'account';
+
+const SessionContext = createContext<SessionStore | null>(null);
+
+/** Renders `children` once the stored session is read, which needs no connection. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const { tokenStore } = useServices();
+  const client = useHttpClient();
+  const { showBoundary } = useErrorBoundary();
+  const [sessionStore, setSessionStore] = useState<SessionStore | null>(null);
+
+  useEffect(() => {
+    openSessionStore(tokenStore, randomUUID)
+      .then((openedStore) => {
+        authorizeRequests(client, openedStore);
+        setSessionStore(openedStore);
+      })
+      .catch(showBoundary);
+  }, [client, showBoundary, tokenStore]);
+
+  return (
+    sessionStore && (
+      <SessionContext value={sessionStore}>
+        {children}
+        <SessionSync />
+      </SessionContext>
+    )
+  );
+}
+
+export function useSessionStore(): SessionStore {
+  return useRequiredContext(SessionContext);
+}
+
+/** Returns null for a guest. */
+export function useSignedInUser(): SessionUser | null {
+  return useCredentials().session?.user ?? null;
+}
+
+function useCredentials(): Credentials {
+  const { subscribe, getCredentials } = useSessionStore();
+  return useSyncExternalStore(subscribe, getCredentials);
+}
+
+/** React Query repeats both queries when the connection returns or the app comes to the foreground. */
+function SessionSync(): ReactNode {
+  const client = useHttpClient();
+  const queryClient = useQueryClient();
+  const sessionStore = useSessionStore();
+  const { session, unrevokedTokens } = useCredentials();
+  const userId = session?.user.id;
+
+  useEffect(() => {
+    void queryClient.resetQueries({ queryKey: [ACCOUNT_QUERY_SCOPE] });
+  }, [queryClient, userId]);
+
+  useQuery({
+    queryKey: ['userRefresh', userId],
+    enabled: userId !== undefined,
+    queryFn: async ({ signal }) => {
+      await sessionStore.updateUser(await fetchUser(client, signal));
+      return null;
+    },
+  });
+
+  useQuery({
+    queryKey: ['tokenRevocation', unrevokedTokens.length],
+    enabled: unrevokedTokens.length > 0,
+    queryFn: async () => {
+      for (const token of unrevokedTokens) {
+        await revokeToken(client, token);
+        await sessionStore.markTokenRevoked(token);
+      }
+      return null;
+    },
+  });
+
+  return null;
 }

@@ -7,6 +7,9 @@ import { AppProviders } from '@/AppProviders';
 
 import { createFakeServices, type FakeServices } from './fakeServices';
 
+// jest-expo's stub of the native module returns undefined.
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
 const phoneMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -30,6 +33,7 @@ export async function renderWithProviders(
 
 async function renderOnPhone(element: ReactElement): Promise<void> {
   render(<SafeAreaProvider initialMetrics={phoneMetrics}>{element}</SafeAreaProvider>);
-  // Flushes the promises of StartupGate.
+  // Flushes the promises of StartupGate, and then those of SessionProvider.
+  await act(() => Promise.resolve());
   await act(() => Promise.resolve());
 }
