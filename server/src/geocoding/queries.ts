@@ -7,7 +7,7 @@ import type { PlaceRow } from './index/placeRow';
 import { DISTANCE_WEIGHT } from './ranking/costs';
 
 /** For each filter. */
-const CANDIDATE_COUNT = 24;
+const CANDIDATE_COUNT = 20;
 /** For each filter and scope. */
 const MAX_SCANNED_ROW_COUNT = 600;
 
@@ -40,41 +40,40 @@ export async function findCandidates(
   database: Database,
   { filters, numbers, position }: CandidateRequest,
 ): Promise<Candidate[]> {
+  const scopes = sql`(${listScopeFilters(position)}::tsquery[])`;
+  const scopedIds = selectBestIds(sql`terms @@ filter and terms @@ ${scopes}[step + 1]`, position);
+  const worldwideIds = selectBestIds(sql`terms @@ filter`, position);
   const { rows } = await sql<Candidate>`
+    with recursive scans as (
+      select filter, 0 as step, '{}'::text[] collate "C" as ids
+      from unnest(${filters}::tsquery[]) filter
+      union all
+      select filter, step + 1,
+        case when step < cardinality(${scopes}) then ${scopedIds} else ${worldwideIds} end
+      from scans where cardinality(ids) < ${CANDIDATE_COUNT} and step <= cardinality(${scopes})
+    )
     select result_type, label, secondary_label, lat, lng, importance, spellings, context, (
       select coalesce(json_agg(json_build_object(
         'number', number, 'houseNumber', house_number, 'postcode', postcode, 'district', district,
         'town', town, 'lat', ST_Y(location), 'lng', ST_X(location)
       )), '[]')
-      from search_addresses
-      where street_id = id and number = any(${numbers}::integer[])
+      from search_addresses where street_id = id and number = any(${numbers}::integer[])
     ) as addresses
-    from search_places
-    where id = any(array(
-      select unnest(coalesce(
-        (
-          select ids from unnest(${listScopeFilters(position)}::tsquery[]) scope,
-            lateral (${selectBestIds(sql`terms @@ filter and terms @@ scope`, position)}) best
-          where cardinality(ids) = ${CANDIDATE_COUNT} limit 1
-        ),
-        (${selectBestIds(sql`terms @@ filter`, position)})
-      ))
-      from unnest(${filters}::tsquery[]) filter
-    ))
+    from search_places where id = any(array(select unnest(ids) from scans))
     order by id
   `.execute(database);
   return rows;
 }
 
-/** `materialized` hides the limit from the planner, which would expect a sequential scan to reach it. */
-function selectBestIds(condition: RawBuilder<boolean>, position?: Position): RawBuilder<unknown> {
-  return sql`
-    with matches as materialized (select id, lat, lng, importance from search_places where ${condition})
-    select array_agg(id) as ids from (
-      select id from (select * from matches limit ${MAX_SCANNED_ROW_COUNT}) scanned
-      order by ${computeDistanceCost(position)} - importance, id limit ${CANDIDATE_COUNT}
-    ) best
-  `;
+/** `materialized` hides the limit from the planner, which would choose a sequential scan for it. */
+function selectBestIds(condition: RawBuilder<boolean>, position?: Position): RawBuilder<string[]> {
+  return sql`array(
+    with matches as materialized (
+      select id, lat, lng, importance from search_places where ${condition}
+    )
+    select id from (select * from matches limit ${MAX_SCANNED_ROW_COUNT}) scanned
+    order by ${computeDistanceCost(position)} - importance, id limit ${CANDIDATE_COUNT}
+  )`;
 }
 
 function computeDistanceCost(position?: Position): RawBuilder<number> {

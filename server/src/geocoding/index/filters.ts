@@ -2,7 +2,7 @@ import type { Position } from '@pedalane/core';
 
 import type { SearchQuery } from '../parseQuery';
 import { parseNumbers } from '../text/houseNumbers';
-import { isNegligible } from '../text/wordClasses';
+import { getLeadingStreetType, isNegligible } from '../text/wordClasses';
 import { isNumber } from '../text/words';
 import {
   CELL_SIZES_DEG,
@@ -67,13 +67,18 @@ function listProperWords({ words }: SearchQuery): string[] {
 
 /** Each word is in the name or a house number. Riders add articles, so only a last one counts. */
 function requireInName({ words }: SearchQuery): string {
-  const requiredWords = words.filter(({ text, isLast }) => isLast || !isNegligible(text));
+  const streetType = words.length > 1 ? getLeadingStreetType(words[0]?.text ?? '') : undefined;
+  const requiredWords = words
+    .slice(streetType ? 1 : 0)
+    .filter(({ text, isLast }) => isLast || !isNegligible(text));
   const canHaveHouseNumber = requiredWords.some(({ text }) => !isNumber(text));
-  const wordFilters = requiredWords.map(({ text, wordClass, isLast }) => {
-    if (wordClass !== 'proper' && !isLast) return requireAny(listSynonymTerms(text));
-    const houseNumberTerms = canHaveHouseNumber ? listHouseNumberTerms(text) : [];
-    return requireAny([...listNameTerms(text), ...houseNumberTerms]);
-  });
+  const wordFilters = requiredWords.map(({ text }) =>
+    requireAny([
+      createNameTerm(text, streetType),
+      ...listSynonymTerms(text, streetType),
+      ...(canHaveHouseNumber ? listHouseNumberTerms(text) : []),
+    ]),
+  );
   return requireAll(wordFilters);
 }
 

@@ -2,7 +2,7 @@ import type { GeocodeResult } from '@pedalane/core';
 import memoize from 'lodash/memoize.js';
 
 import { listSpellings } from '../text/spellings';
-import { classifyWord } from '../text/wordClasses';
+import { classifyWord, getLeadingStreetType } from '../text/wordClasses';
 import { isNumber } from '../text/words';
 import {
   CELL_SIZES_DEG,
@@ -40,19 +40,35 @@ export interface PlaceRow extends GeocodeResult {
   terms: string;
 }
 
+export const PLACE_VALUE_FIELDS: (keyof PlaceRow)[] = [
+  'resultType',
+  'label',
+  'secondaryLabel',
+  'lat',
+  'lng',
+  'importance',
+  'spellings',
+  'context',
+  'terms',
+];
+
 export function createPlaceRows(places: Place[]): PlaceRow[] {
   // Neighbouring places share most of their words.
   const formatContext = memoize((name: string) => listSpellings([name]).join(' '));
-  const formatNameTerms = memoize((word: string) => listNameWordTerms(word).join(' '));
+  const formatNameTerms = memoize((word: string) =>
+    [...listNameWordTerms(word), ...listTypoTerms(word)].join(' '),
+  );
   const formatContextTerms = memoize((word: string) => listContextWordTerms(word).join(' '));
 
   return places.map(({ alternativeNames, contextNames, numbers, ...place }) => {
     const spellings = listSpellings([place.label, ...alternativeNames]);
+    const wordLists = spellings.map((spelling) => spelling.split(' '));
     const contextWords = listDistinctWords(contextNames.map(formatContext));
     const thresholds = IMPORTANCE_THRESHOLDS.filter((threshold) => place.importance >= threshold);
     const terms = [
       ...listDistinctWords(spellings).map(formatNameTerms),
-      ...spellings.flatMap((spelling) => listWholeNameTerms(spelling.split(' '))),
+      ...wordLists.flatMap(listStreetTypeTerms),
+      ...wordLists.flatMap(listWholeNameTerms),
       ...contextWords.map(formatContextTerms),
       ...numbers.map(createHouseNumberTerm),
       ...CELL_SIZES_DEG.map((cellSizeDeg) => createCellTerm(place, cellSizeDeg)),
@@ -66,9 +82,19 @@ function listDistinctWords(texts: string[]): string[] {
   return [...new Set(texts.join(' ').match(/\S+/g))];
 }
 
-function listNameWordTerms(word: string): string[] {
-  const synonymTerms = word.length > 1 ? listSynonymTerms(word) : [];
-  return [...listPrefixes(word).map(createNameTerm), ...synonymTerms, ...listTypoTerms(word)];
+function listNameWordTerms(word: string, streetType?: string): string[] {
+  const prefixTerms = listPrefixes(word).map((prefix) => createNameTerm(prefix, streetType));
+  return word.length > 1 ? [...prefixTerms, ...listSynonymTerms(word, streetType)] : prefixTerms;
+}
+
+function listStreetTypeTerms(words: string[]): string[] {
+  return words.flatMap((word, index) => {
+    const streetType = getLeadingStreetType(word);
+    if (!streetType) return [];
+    return words
+      .toSpliced(index, 1)
+      .flatMap((otherWord) => listNameWordTerms(otherWord, streetType));
+  });
 }
 
 function listContextWordTerms(word: string): string[] {

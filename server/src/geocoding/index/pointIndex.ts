@@ -1,10 +1,13 @@
 import type { Point } from '@pedalane/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
+import mapKeys from 'lodash/mapKeys.js';
+import snakeCase from 'lodash/snakeCase.js';
 
 import type { Database } from '../../database/connection';
 import { joinLabelParts } from '../labels';
-import { createPlaceRows, type Place } from './placeRow';
+import { createPlaceRows, PLACE_VALUE_FIELDS, type Place } from './placeRow';
 
 const BATCH_POINT_COUNT = 2000;
 /** A point takes its town from the nearest street within this distance. */
@@ -56,18 +59,26 @@ async function replaceEntries(database: Database, pointIds: string[]): Promise<v
     left join search_places street on street.id = segment.street_id
     where points.id = any(${pointIds}) and status = 'active' and points.name <> ''
   `.execute(database);
-  const rows = createPlaceRows(points.map(convertToPlace));
+  const rows = createPlaceRows(points.map(convertToPlace)).map((row) =>
+    mapKeys(row, (_value, field) => snakeCase(field)),
+  );
 
-  await sql`delete from search_places where id = any(${pointIds})`.execute(database);
+  const removedIds = difference(
+    pointIds,
+    points.map(({ id }) => id),
+  );
+  await sql`delete from search_places where id = any(${removedIds})`.execute(database);
   await sql`
-    insert into search_places (
-      is_point, id, result_type, label, secondary_label, lat, lng, importance, spellings, context, terms
-    )
-    select true, * from json_to_recordset(${JSON.stringify(rows)}) as (
-      id text, "resultType" text, label text, "secondaryLabel" text, lat float, lng float,
-      importance real, spellings jsonb, context text, terms tsvector
-    )
+    insert into search_places (is_point, id, ${listColumns()})
+    select true, id, ${listColumns()}
+    from json_populate_recordset(null::search_places, ${JSON.stringify(rows)})
+    on conflict (id) do update set (${listColumns()}) = (${listColumns('excluded.')})
+    where (search_places.*) is distinct from (excluded.*)
   `.execute(database);
+}
+
+function listColumns(prefix: string = ''): RawBuilder<unknown> {
+  return sql.join(PLACE_VALUE_FIELDS.map((field) => sql.ref(prefix + field)));
 }
 
 function convertToPlace(point: LocatedPoint): Place {

@@ -3,7 +3,7 @@ import type { Position } from '@pedalane/core';
 import { listTypoKeys } from '../text/typos';
 import { getFullForms, selectCoreWords, splitCompound } from '../text/wordClasses';
 
-// A term is one quoted lexeme of a tsvector or tsquery, and its first character tells its kind.
+// A term is one quoted lexeme of a tsvector or tsquery, and a sign in it tells its kind.
 // Terms are cast, never parsed by a text search configuration, so no locale affects them. Words hold
 // only letters and digits, so they need no escaping.
 
@@ -23,8 +23,12 @@ export function createImportanceTerm(threshold: number): string {
   return `'>${threshold}'`;
 }
 
-export function createNameTerm(prefix: string): string {
-  return `'+${truncateText(prefix, MAX_PREFIX_LENGTH)}'`;
+/**
+ * With `streetType`, the term is for names that have both. It spares a search the long list of
+ * everything that is a "carrer" or a "rue".
+ */
+export function createNameTerm(prefix: string, streetType: string = ''): string {
+  return `'${streetType}+${truncateText(prefix, MAX_PREFIX_LENGTH)}'`;
 }
 
 /** The context of a place is its street, district, town and postcode. */
@@ -42,8 +46,8 @@ export function createCellTerm({ lat, lng }: Position, cellSizeDeg: number): str
   return `'^${cellSizeDeg}/${row}/${column}'`;
 }
 
-export function listSynonymTerms(word: string): string[] {
-  return getFullForms(word).map((fullForm) => `'%${fullForm}'`);
+export function listSynonymTerms(word: string, streetType: string = ''): string[] {
+  return getFullForms(word).map((fullForm) => `'${streetType}%${fullForm}'`);
 }
 
 export function listTypoTerms(word: string): string[] {

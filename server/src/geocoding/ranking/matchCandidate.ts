@@ -1,4 +1,4 @@
-import type { GeocodeResult } from '@pedalane/core';
+import type { GeocodeResult, ResultType } from '@pedalane/core';
 import memoize from 'lodash/memoize.js';
 
 import { getCountryCode, listCountryWords } from '../countries';
@@ -8,8 +8,8 @@ import type { Candidate, CandidateAddress } from '../queries';
 import { selectCoreWords } from '../text/wordClasses';
 import { isNumber, splitWords } from '../text/words';
 import {
-  ADDRESS_BONUS,
   ADDRESS_CONTEXT_BONUS,
+  ADDRESS_IMPORTANCE,
   ALTERNATIVE_SPELLING_COST,
   CONTEXT_COST,
   MISPLACED_SPACE_COST,
@@ -17,8 +17,12 @@ import {
 import { matchHouseNumber } from './matchHouseNumber';
 import { matchName, type NameMatch, type NameQuery } from './matchName';
 
+const AREA_TYPES: ResultType[] = ['town', 'district'];
+
 export interface Match extends NameMatch {
   result: GeocodeResult;
+  /** For an address, the name of its street. */
+  name: string;
   importance: number;
 }
 
@@ -37,20 +41,27 @@ export function matchCandidate(query: SearchQuery, candidate: Candidate): Match[
   );
 
   const addressMatches = addresses.flatMap((address) =>
-    matchHouseNumber(query.words, address).flatMap(({ cost, remainingWords: words }) => {
-      const match = matchSpellings(spellings, { words, hasHouseNumber: true, getContextCost });
+    matchHouseNumber(query.words, address).flatMap(({ cost, start, remainingWords: words }) => {
+      const match = matchSpellings(spellings, { words, houseNumberIndex: start, getContextCost });
       if (!match) return [];
       return {
+        ...match,
+        name: place.label,
         result: createAddressResult(place.label, address),
-        importance: importance + computeAddressBonus(address, words, spellingTexts),
+        importance: computeAddressImportance(address, words, spellingTexts),
         textCost: match.textCost + cost,
-        wholeNameBonus: match.wholeNameBonus,
       };
     }),
   );
 
-  const match = matchSpellings(spellings, { ...query, hasHouseNumber: false, getContextCost });
-  return match ? [...addressMatches, { ...match, result: place, importance }] : addressMatches;
+  const match = matchSpellings(spellings, { words: query.words, getContextCost });
+  // The centre of a town is no answer to an unknown street in it.
+  const isOnlyContext =
+    AREA_TYPES.includes(place.resultType) &&
+    match?.hasUnknownName &&
+    !startsWithName(query, spellings);
+  if (!match || isOnlyContext) return addressMatches;
+  return [...addressMatches, { ...match, name: place.label, result: place, importance }];
 }
 
 /** Adds the phrases of the query that differ from a spelling only in their spaces. */
@@ -78,7 +89,12 @@ function matchSpellings(spellings: Spelling[], query: NameQuery): NameMatch | un
 
   const textCost = Math.min(...matches.map((match) => match.textCost));
   const lowestCost = Math.min(...matches.map((match) => match.textCost - match.wholeNameBonus));
-  return { textCost, wholeNameBonus: textCost - lowestCost };
+  const hasUnknownName = matches.every((match) => match.hasUnknownName);
+  return { textCost, wholeNameBonus: textCost - lowestCost, hasUnknownName };
+}
+
+function startsWithName({ words: [firstWord] }: SearchQuery, spellings: Spelling[]): boolean {
+  return spellings.some(({ words }) => words.some((word) => firstWord?.matchWord(word)));
 }
 
 function computeLowestCost(queryWord: QueryWord, words: string[]): number {
@@ -86,7 +102,7 @@ function computeLowestCost(queryWord: QueryWord, words: string[]): number {
 }
 
 /** Two streets of one name in one town are one candidate, so the address's own context decides. */
-function computeAddressBonus(
+function computeAddressImportance(
   address: CandidateAddress,
   words: QueryWord[],
   spellings: string[],
@@ -96,7 +112,7 @@ function computeAddressBonus(
     ({ text, wordClass }) =>
       wordClass === 'proper' && ownWords.includes(text) && !spellings.join().includes(text),
   );
-  return ADDRESS_BONUS + ADDRESS_CONTEXT_BONUS * typedWords.length;
+  return ADDRESS_IMPORTANCE + ADDRESS_CONTEXT_BONUS * typedWords.length;
 }
 
 function createAddressResult(street: string, address: CandidateAddress): GeocodeResult {

@@ -8,6 +8,8 @@ const CYRILLIC_HOMOGLYPHS: Record<string, string> = { b: 'в', c: 'с' };
 
 export interface HouseNumberMatch {
   cost: number;
+  /** The index of its first word in the query. */
+  start: number;
   remainingWords: QueryWord[];
 }
 
@@ -16,7 +18,7 @@ export function matchHouseNumber(
   queryWords: QueryWord[],
   { number, houseNumber }: { number: number; houseNumber: string },
 ): HouseNumberMatch[] {
-  const parts = splitWords(houseNumber).filter((part) => !/[号號]/.test(part));
+  const parts = splitWords(houseNumber);
   const numberIndex = parts.findIndex((part) => Number(part) === number);
   const followingParts = numberIndex < 0 ? [] : parts.slice(numberIndex + 1);
 
@@ -25,7 +27,7 @@ export function matchHouseNumber(
     let length = 1;
     while (isSamePart(queryWords[start + length]?.text, followingParts[length - 1])) length++;
     const cost = length === parts.length ? 0 : PARTIAL_HOUSE_NUMBER_COST;
-    return { cost, remainingWords: queryWords.toSpliced(start, length) };
+    return { cost, start, remainingWords: queryWords.toSpliced(start, length) };
   });
 }
 

@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import type { QueryWord } from '../parseQuery';
@@ -10,6 +9,8 @@ import {
   UNKNOWN_SUFFIX_COST,
   UNKNOWN_WORD_COSTS,
   UNTYPED_WORD_COSTS,
+  WHOLE_ADDRESS_BONUS,
+  WHOLE_CORE_BONUS,
   WHOLE_NAME_BONUS,
   WORD_ORDER_COST,
 } from './costs';
@@ -19,12 +20,14 @@ export interface NameMatch {
   /** Does not grow while the rider types more of the name. */
   textCost: number;
   wholeNameBonus: number;
+  hasUnknownName: boolean;
 }
 
 export interface NameQuery {
   /** The words of the query, without those of a matched house number. */
   words: QueryWord[];
-  hasHouseNumber: boolean;
+  /** How many of the `words` precede that house number. */
+  houseNumberIndex?: number;
   /** Returns the cost of reading `word` as the place's context, or Infinity. */
   getContextCost: (word: QueryWord) => number;
 }
@@ -40,7 +43,11 @@ export function matchName(query: NameQuery, nameWords: string[]): NameMatch | un
   const trailingUnknownWords: QueryWord[] = [];
   const contextCosts: number[] = [];
 
-  for (const word of query.words) {
+  const hasHouseNumber = query.houseNumberIndex !== undefined;
+  let matchCountBeforeNumber = 0;
+
+  for (const [index, word] of query.words.entries()) {
+    if (index === query.houseNumberIndex) matchCountBeforeNumber = matches.length;
     const match = findBestMatch(word, nameWords, matches);
     const wordContextCost = match?.cost === 0 ? Infinity : query.getContextCost(word);
     const unknownCost = UNKNOWN_WORD_COSTS[word.wordClass];
@@ -64,15 +71,18 @@ export function matchName(query: NameQuery, nameWords: string[]): NameMatch | un
   if (!hasCoreWord && matches.length < query.words.length) return undefined;
   if (hasUnknownName && !hasWholeCore) return undefined;
 
-  const hasWholeName = hasWholeCore && incompleteWords.every(isNegligible);
   return {
     textCost:
       sumBy(matches, 'cost') +
+      (matchCountBeforeNumber > 0 && matchCountBeforeNumber < matches.length
+        ? WORD_ORDER_COST
+        : 0) +
       // A town of three words costs no more than a town of one.
       Math.max(0, ...contextCosts) +
-      computeUnknownCost(innerUnknownWords, trailingUnknownWords, query.hasHouseNumber) +
+      computeUnknownCost(innerUnknownWords, trailingUnknownWords, hasHouseNumber) +
       sumBy(untypedWords, (word) => UNTYPED_WORD_COSTS[classifyWord(word)]),
-    wholeNameBonus: WHOLE_NAME_BONUS * (Number(hasWholeCore) + Number(hasWholeName)),
+    wholeNameBonus: hasWholeCore ? computeBonus(incompleteWords, hasHouseNumber) : 0,
+    hasUnknownName,
   };
 }
 
@@ -96,6 +106,11 @@ function findBestMatch(
 
 function omitMatchedWords(nameWords: string[], matches: IndexedMatch[]): string[] {
   return nameWords.filter((_word, index) => !matches.some((match) => match.index === index));
+}
+
+function computeBonus(incompleteWords: string[], hasHouseNumber: boolean): number {
+  if (!incompleteWords.every(isNegligible)) return WHOLE_CORE_BONUS;
+  return WHOLE_CORE_BONUS + (hasHouseNumber ? WHOLE_ADDRESS_BONUS : WHOLE_NAME_BONUS);
 }
 
 function computeUnknownCost(

@@ -20,6 +20,10 @@ export const STREET_TYPES = `
   бульвар бул бр, набережная наб, площадь площа пл, шоссе ш, тупик туп,
   οδός οδ, λεωφόρος λεωφ λ, πλατεία πλ, ถนน, ซอย, 路, 街`;
 
+/** Street types with which most street names of some cities begin. */
+export const LEADING_STREET_TYPES =
+  'carrer calle, rue, rua, via, strada, jalan, улица вулиця ул вул';
+
 /** Words that tell apart streets of one name, and that riders abbreviate or omit. */
 export const QUALIFIERS = `
   north n, south s, east e, west w, northwest nw, northeast ne, southwest sw, southeast se,
@@ -37,7 +41,7 @@ export const ARTICLES = `
 /** Words beside a number: ordinal endings, and the labels of the parts of a house number. */
 export const NUMBER_AFFIXES = `
   th, nd, er, ème, ый, ой, ая, й, я, no nr num número, bis,
-  дом д, корпус корп к, строение стр с, владение вл, город г, 号 號, 番, 地`;
+  дом д, корпус корп к, строение стр с, владение вл, город г`;
 
 /** Ordinary words of a name that have a common abbreviation. */
 export const ABBREVIATED_NOUNS = `

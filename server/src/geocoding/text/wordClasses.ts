@@ -2,6 +2,7 @@ import {
   ABBREVIATED_NOUNS,
   ARTICLES,
   COMPOUND_SUFFIXES,
+  LEADING_STREET_TYPES,
   NUMBER_AFFIXES,
   QUALIFIERS,
   STREET_TYPES,
@@ -16,6 +17,7 @@ const streetTypes = new Set(parseGroups(STREET_TYPES).flat());
 const qualifiers = new Set(parseGroups(QUALIFIERS).flat());
 const articles = new Set(parseGroups(ARTICLES).flat());
 const numberAffixes = new Set(parseGroups(NUMBER_AFFIXES).flat());
+const leadingStreetTypes = parseGroups(LEADING_STREET_TYPES);
 const compoundSuffixes = splitWords(COMPOUND_SUFFIXES);
 const compoundPattern = new RegExp(`^(.{2,}?)(${compoundSuffixes.join('|')})$`);
 
@@ -53,6 +55,10 @@ function isInitial(word: string): boolean {
 /** Returns what `word` may stand for: "street" and "saint" for "st", "street" for "street". */
 export function getFullForms(word: string): string[] {
   return fullFormsByWord.get(word) ?? [];
+}
+
+export function getLeadingStreetType(word: string): string | undefined {
+  return leadingStreetTypes.find((group) => group.includes(word))?.[0];
 }
 
 export function areSynonyms(left: string, right: string): boolean {

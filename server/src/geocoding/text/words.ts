@@ -8,26 +8,34 @@ const WORD_PATTERN = new RegExp(
   String.raw`\p{Nd}+|${UNSPACED_LETTER}|${THAI_STREET_TYPE}|(?:(?!${UNSPACED_LETTER})\p{L})+`,
   'gu',
 );
-/** Letters without a decomposition (ß, ø, ł), and the digits of other scripts. */
-const TRANSLITERATED_PATTERN = /(?![a-z0-9])[\p{sc=Latin}\p{Nd}]/gu;
+/** Letters such as ß, ø and ł, which have no decomposition. */
+const SPECIAL_LATIN_PATTERN = /(?![a-z])\p{sc=Latin}/gu;
 /** "б-р" and "пр-т" are one word each. */
 const HYPHENATED_ABBREVIATION_PATTERN = /(?<![а-я])(б|пр)-(?=[рткд])/g;
+/** Chinese, Japanese and Korean for "No.", which follows the digits. */
+const NUMBER_SIGN_PATTERN = /(?<=\d)(番地?|[号號]|번지)/g;
 
 /**
  * Returns the words of `text` in lower case, without accents and in their own script.
  * Digits and letters are separate words, so "10e" equals "10 e".
  */
 export function splitWords(text: string): string[] {
-  const foldedText = text
+  const foldedText = convertDigits(text)
+    .replace(NUMBER_SIGN_PATTERN, ' ')
     .replace(/[´ʻʼ]/g, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}·]/gu, '')
-    .replace(TRANSLITERATED_PATTERN, (character) => anyAscii(character).toLowerCase())
+    .replace(SPECIAL_LATIN_PATTERN, (character) => anyAscii(character).toLowerCase())
     .replace(HYPHENATED_ABBREVIATION_PATTERN, '$1')
     .replaceAll('ς', 'σ')
     .replaceAll('臺', '台');
   return foldedText.match(WORD_PATTERN) ?? [];
+}
+
+/** Writes the digits of every script in ASCII, and "12½" as "12 1/2". */
+export function convertDigits(text: string): string {
+  return text.replace(/(?!\d)\p{Nd}/gu, (digit) => anyAscii(digit)).replaceAll('½', ' 1/2');
 }
 
 export function isNumber(word: string): boolean {

@@ -6,25 +6,14 @@ import snakeCase from 'lodash/snakeCase.js';
 
 import type { Database } from '../../database/connection';
 import { getCountryCode, getCountryName } from '../../geocoding/countries';
-import { createPlaceRows, type Place, type PlaceRow } from '../../geocoding/index/placeRow';
+import { createPlaceRows, PLACE_VALUE_FIELDS, type Place } from '../../geocoding/index/placeRow';
 import { flushPendingTerms } from '../../geocoding/index/pointIndex';
 import { formatAddress, joinLabelParts } from '../../geocoding/labels';
 import { replaceRows } from '../replaceRows';
 import type { ImportContext } from '../types';
-import { STREET_IMPORTANCE } from './placeRules';
+import { MINOR_STREET_IMPORTANCE } from './placeRules';
 
 const BATCH_ROW_COUNT = sql.lit(5000);
-const PLACE_FIELDS: (keyof PlaceRow)[] = [
-  'resultType',
-  'label',
-  'secondaryLabel',
-  'lat',
-  'lng',
-  'importance',
-  'spellings',
-  'context',
-  'terms',
-];
 
 interface OsmPlace extends Position {
   id: string;
@@ -62,12 +51,12 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
     order by ST_Point(lng, lat, 4326), id;
   `.execute(database);
 
-  const valueColumns = PLACE_FIELDS.map(snakeCase);
+  const valueColumns = PLACE_VALUE_FIELDS.map(snakeCase);
   let rowCount = 0;
   for await (const places of fetchBatches(database)) {
     const rows = createPlaceRows(places.map(convertToPlace)).map((row) => [
       row.id,
-      ...PLACE_FIELDS.map((field) => row[field]),
+      ...PLACE_VALUE_FIELDS.map((field) => row[field]),
     ]);
     rowCount += await copyRows('staged_places', ['id', ...valueColumns], Readable.from(rows));
   }
@@ -98,7 +87,7 @@ function selectStreets(): RawBuilder<OsmPlace> {
         ) as name,
         concat_ws(';', string_agg(distinct name, ';'), string_agg(distinct alternative_names, ';'))
           as alternative_names,
-        coalesce(max(importance), ${sql.lit(STREET_IMPORTANCE)}) + 0.01 * ln(count(*)::float) as importance,
+        coalesce(max(importance), ${sql.lit(MINOR_STREET_IMPORTANCE)}) + 0.01 * ln(count(*)::float) as importance,
         concat_ws(';', string_agg(distinct district, ';'), string_agg(distinct postcode, ';'),
           string_agg(distinct city, ';')) as context_names,
         array_agg(distinct number) filter (where kind = 'address') as numbers,
@@ -117,7 +106,7 @@ function selectDestinations(): RawBuilder<OsmPlace> {
       district, town,
       case when kind = 'town' then (
         select name from boundaries
-        where ST_Intersects(geometry, location) and admin_level > 2
+        where ST_Intersects(geometry, location) and admin_level between 3 and 7
           and strpos(name_key, destination.name_key) = 0
         order by admin_level desc, name limit 1
       ) end,
@@ -147,10 +136,16 @@ function convertToPlace(place: OsmPlace): Place {
     lat,
     lng,
     importance,
-    alternativeNames: place.alternativeNames?.split(';') ?? [],
+    alternativeNames: [omitTownName(place), ...(place.alternativeNames?.split(';') ?? [])],
     contextNames: [secondaryLabel, place.contextNames, place.townNames].join(';').split(/;|, /),
     numbers: place.numbers ?? [],
   };
+}
+
+/** Locals say "Ferry Building" for the "San Francisco Ferry Building". */
+function omitTownName({ resultType, name, town }: OsmPlace): string {
+  if (!town || resultType === 'street' || !name.startsWith(`${town} `)) return name;
+  return name.slice(town.length);
 }
 
 function formatSecondaryLabel(place: OsmPlace): string {

@@ -8,7 +8,7 @@ const MAX_TOWN_ADMIN_LEVEL = sql.lit(8);
 const CELL_SIZE_DEG = sql.lit(0.002);
 const BLOCK_SIZE_DEG = sql.lit(0.01);
 const MAX_TOWN_DISTANCE_M = sql.lit(25_000);
-const MAX_DISTRICT_DISTANCE_M = sql.lit(1200);
+const MAX_DISTRICT_DISTANCE_M = sql.lit(900);
 
 /** Fills the temporary table `located_elements`: the places and addresses, with town and district. */
 export async function locateElements(database: Database): Promise<void> {

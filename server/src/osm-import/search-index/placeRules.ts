@@ -3,11 +3,12 @@ import type { ResultType } from '@pedalane/core';
 import { getPointCategories } from '../points/pointCategories';
 import type { OsmTags } from '../types';
 
-export const STREET_IMPORTANCE = 0.55;
+/** For a path, and for a street that only addresses name. */
+export const MINOR_STREET_IMPORTANCE = 0.3;
 
 const ANY_VALUE = /./;
 const ROAD =
-  /^(trunk|primary|secondary|tertiary)(_link)?$|^(unclassified|residential|living_street|pedestrian|service|road|track|path|cycleway|footway|bridleway|steps)$/;
+  /^(trunk|primary|secondary|tertiary)(_link)?$|^(unclassified|residential|living_street|pedestrian|road|cycleway)$/;
 /** Street furniture, which carries the name of its operator or of the place beside it. */
 const FURNITURE =
   /^(atm|bench|bicycle_parking|board|guidepost|map|parking_entrance|parking_space|post_box|recycling|route_marker|shelter|telephone|vending_machine|waste_basket)$/;
@@ -17,17 +18,18 @@ const RULES: [key: string, value: RegExp, resultType: ResultType, importance: nu
   ['place', /^city$/, 'town', 1.7],
   ['place', /^town$/, 'town', 1.3],
   ['place', /^village$/, 'town', 1.1],
-  ['place', /^(borough|suburb|quarter)$/, 'district', 1],
-  ['place', /^(neighbourhood|hamlet)$/, 'district', 0.8],
-  ['railway', /^(station|halt)$/, 'station', 0.8],
-  ['aeroway', /^(aerodrome|terminal)$/, 'station', 0.8],
-  ['amenity', /^ferry_terminal$/, 'ferryTerminal', 0.7],
+  ['place', /^(borough|suburb|quarter)$/, 'district', 0.9],
+  ['place', /^(neighbourhood|hamlet)$/, 'district', 0.7],
+  ['railway', /^(station|halt)$/, 'station', 0.7],
+  ['aeroway', /^(aerodrome|terminal)$/, 'station', 0.7],
+  ['amenity', /^ferry_terminal$/, 'ferryTerminal', 0.6],
   ['amenity', /^bus_station$/, 'station', 0.5],
   ['public_transport', /^station$/, 'station', 0.5],
   ['railway', /^tram_stop$/, 'station', 0.2],
   ['highway', /^bus_stop$/, 'station', 0],
-  ['place', /^square$/, 'street', STREET_IMPORTANCE],
-  ['highway', ROAD, 'street', STREET_IMPORTANCE],
+  ['place', /^square$/, 'street', 0.55],
+  ['highway', ROAD, 'street', 0.55],
+  ['highway', /^(service|track|path|footway|bridleway|steps)$/, 'street', MINOR_STREET_IMPORTANCE],
   ['leisure', /^(park|nature_reserve)$/, 'park', 0.55],
   ['leisure', /^(garden|playground|dog_park|common)$/, 'park', 0.3],
   ['landuse', /^(forest|cemetery|recreation_ground|allotments|village_green)$/, 'park', 0.3],
@@ -83,5 +85,5 @@ function isExcluded(tags: OsmTags): boolean {
 function computeFame(tags: OsmTags): number {
   if (!tags.wikidata && !tags.wikipedia) return 0;
   const translationCount = Object.keys(tags).filter((key) => key.startsWith('name:')).length;
-  return 0.15 + 0.04 * Math.min(translationCount, 10);
+  return 0.35 + 0.04 * Math.min(translationCount, 10);
 }

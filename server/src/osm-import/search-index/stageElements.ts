@@ -115,7 +115,7 @@ function listAddresses({ tags, geometry }: OsmFeature): SearchElement[] {
   if (!houseNumbers) return [];
   const { lat, lng } = computeCenter(geometry);
   return splitHouseNumbers(houseNumbers).flatMap((houseNumber) =>
-    listNumbers(houseNumber).map((number) => ({
+    listNumbers(houseNumber, { lat, lng }).map((number) => ({
       kind: 'address',
       geometry: { type: 'Point', coordinates: [lng, lat] },
       name: getStreetName(tags),

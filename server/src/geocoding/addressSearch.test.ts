@@ -1,0 +1,238 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { OsmFixture } from '../../test/osmFixture';
+import { addStreet, createAddressTags, createSearchTarget } from '../../test/searchFixtures';
+
+// Each city lists its addresses as "street|house number". None has addr:city or a postcode.
+const CITIES = [
+  [
+    'Heidelberg',
+    49.41,
+    8.69,
+    'Römerstraße|47',
+    'Römerweg|47',
+    'Breslauer Straße|10',
+    'Breslauer Straße|10e',
+    'Kirchgasse|12-16',
+    'Kirchgasse|3;5',
+    'Kirchgasse|7 b',
+  ],
+  [
+    'New York',
+    40.75,
+    -73.99,
+    '9th Avenue|682',
+    '682nd Avenue|9',
+    '4th Street|5',
+    '5th Street|4',
+    'Oak Street|20',
+    'Saint Marks Place|8',
+    "O'Brien Avenue|30",
+    'West 42nd Street|11',
+    'East 42nd Street|11',
+    'California Street|20',
+  ],
+  [
+    'Washington',
+    38.9,
+    -77.03,
+    'K Street Northwest|1200',
+    'K Street Northeast|1200',
+    'E Street Northwest|1200',
+    'N Street Northwest|1200',
+  ],
+  [
+    'Barcelona',
+    41.39,
+    2.16,
+    "Carrer del Comte d'Urgell|127",
+    'Carrer de Mallorca|401',
+    'Passatge de Mallorca|401',
+    'Avinguda del Paral·lel|62',
+  ],
+  [
+    'Paris',
+    48.86,
+    2.35,
+    "Rue de l'Église|10",
+    "Rue de l'Église|10 bis",
+    'Boulevard Saint-Michel|4',
+  ],
+  ['København', 55.68, 12.57, 'Nørrebrogade|58', 'Sankt Annæ Plads|6'],
+  ['Amsterdam', 52.37, 4.89, 'Kalverstraat|92'],
+  ['Helsinki', 60.17, 24.94, 'Mannerheimintie|13'],
+  ['Warszawa', 52.23, 21.01, 'Marszałkowska|84/92'],
+  ['Praha', 50.08, 14.42, 'Václavské náměstí|846/1'],
+  ['Milano', 45.46, 9.19, 'Via Giuseppe Verdi|2'],
+  ['São Paulo', -23.56, -46.65, 'Avenida Paulista|1578'],
+  ['İstanbul', 41.03, 28.98, 'İstiklal Caddesi|8', 'Balıkçı Sokağı|3'],
+  ['Αθήνα', 37.98, 23.73, 'Μητροπόλεως|15'],
+  [
+    'Москва',
+    55.75,
+    37.62,
+    'улица Большая Полянка|5',
+    'улица Большая Полянка|5 к2',
+    'Пушкарёв переулок|3',
+    'бульвар Энтузиастов|2',
+    'шоссе Энтузиастов|2',
+  ],
+  ['臺北市', 25.03, 121.56, '信義路五段|7', '信義路四段|7'],
+  ['서울', 37.5, 127.04, '테헤란로|152'],
+  ['القاهرة', 30.04, 31.24, 'شارع التحرير|١٢'],
+];
+
+function createCity([name, lat, lng, ...addresses], cityIndex) {
+  const city = new OsmFixture({ lat, lng }, 1 + 1000 * cityIndex);
+  city.addNode([0, -100], { place: 'city', name });
+  for (const [index, address] of addresses.entries()) {
+    const [street, houseNumber] = address.split('|');
+    addStreet(city, [0, 300 * index], street);
+    city.addNode([50, 300 * index + 10], createAddressTags(street, houseNumber));
+  }
+  return city;
+}
+
+let target;
+beforeAll(async () => {
+  target = await createSearchTarget(CITIES.map(createCity));
+  return target.drop;
+});
+
+const CASES_BY_VARIANT = {
+  'as locals write it': [
+    'Römerstraße 47',
+    '682 9th Avenue',
+    '9 682nd Avenue',
+    '4 5th Street',
+    '5 4th Street',
+    'Carrer de Mallorca, 401',
+    "10 bis Rue de l'Église",
+    "10 Rue de l'Église",
+    'Avenida Paulista, 1578',
+    'Václavské náměstí 846/1',
+    'Μητροπόλεως 15',
+    'улица Большая Полянка, 5 к2',
+    '信義路五段7號',
+    '테헤란로 152',
+  ].map((label) => [label, label]),
+  'in any word order': [
+    ['47 Römerstraße', 'Römerstraße 47'],
+    ['9th Avenue 682', '682 9th Avenue'],
+    ['Полянка Большая улица 5', 'улица Большая Полянка, 5'],
+    ['Heidelberg 47 Römerstraße', 'Römerstraße 47'],
+  ],
+  'with a city, postcode, state or country that its tags lack': [
+    ['Römerstraße 47, 69115 Heidelberg, Baden-Württemberg, Deutschland', 'Römerstraße 47'],
+    ['1200 K St NW, Washington, DC 20005, USA', '1200 K Street Northwest'],
+    ['20 Oak Street, California', '20 Oak Street'],
+    ['Kalverstraat 92, 1012 PH Amsterdam', 'Kalverstraat 92'],
+    ['Россия, г. Москва, Пушкарёв пер., д. 3', 'Пушкарёв переулок, 3'],
+    ['110台北市信義區信義路五段7號', '信義路五段7號'],
+  ],
+  'in any letter case': [
+    ['RÖMERSTRASSE 47', 'Römerstraße 47'],
+    ['istiklal caddesi 8', 'İstiklal Caddesi 8'],
+    ['BALIKÇI SOKAĞI 3', 'Balıkçı Sokağı 3'],
+    ['ΜΗΤΡΟΠΟΛΕΩΣ 15', 'Μητροπόλεως 15'],
+  ],
+  'without accents or in another script': [
+    ['Romerstrasse 47', 'Römerstraße 47'],
+    ['Roemerstr. 47', 'Römerstraße 47'],
+    ['Ro\u0308merstraße 47', 'Römerstraße 47'],
+    ['Norrebrogade 58', 'Nørrebrogade 58'],
+    ['Noerrebrogade 58', 'Nørrebrogade 58'],
+    ['Marszalkowska 84/92', 'Marszałkowska 84/92'],
+    ['Parallel 62', 'Avinguda del Paral·lel, 62'],
+    ['Пушкарев 3', 'Пушкарёв переулок, 3'],
+    ['Bolshaya Polyanka 5 k2', 'улица Большая Полянка, 5 к2'],
+    ['Mitropoleos 15', 'Μητροπόλεως 15'],
+    ['信義路５段７号', '信義路五段7號'],
+    ['التحرير 12', 'شارع التحرير ١٢'],
+  ],
+  'with its house number in another form': [
+    ['Breslauer Straße 10', 'Breslauer Straße 10'],
+    ['Breslauer Straße 10e', 'Breslauer Straße 10e'],
+    ['Breslauer Straße 10 e', 'Breslauer Straße 10e'],
+    ['10 E Breslauer Straße', 'Breslauer Straße 10e'],
+    ['Kirchgasse 7b', 'Kirchgasse 7 b'],
+    ['Kirchgasse 12 - 16', 'Kirchgasse 12-16'],
+    ['Kirchgasse 14', 'Kirchgasse 12-16'],
+    ['Kirchgasse 5', 'Kirchgasse 5'],
+    ["10bis rue de l'Eglise", "10 bis Rue de l'Église"],
+    ['Václavské náměstí 1', 'Václavské náměstí 846/1'],
+    ['Большая Полянка 5 корпус 2', 'улица Большая Полянка, 5 к2'],
+  ],
+  abbreviated: [
+    ['682 Ninth Ave', '682 9th Avenue'],
+    ['8 St Marks Pl', '8 Saint Marks Place'],
+    ['11 W 42nd St', '11 West 42nd Street'],
+    ['11 E 42 St', '11 East 42nd Street'],
+    ['1200 K St NE', '1200 K Street Northeast'],
+    ['1200 K St. N.W.', '1200 K Street Northwest'],
+    ['1200 E St NW', '1200 E Street Northwest'],
+    ['1200 N St NW', '1200 N Street Northwest'],
+    ['C/ Mallorca 401', 'Carrer de Mallorca, 401'],
+    ['Calle Mallorca 401', 'Carrer de Mallorca, 401'],
+    ['Ptge. Mallorca 401', 'Passatge de Mallorca, 401'],
+    ['4 bd St-Michel', '4 Boulevard Saint-Michel'],
+    ['Breslauerstr. 10', 'Breslauer Straße 10'],
+    ['Skt. Annæ Pl. 6', 'Sankt Annæ Plads 6'],
+    ['Kalverstr 92', 'Kalverstraat 92'],
+    ['ul. Marszałkowska 84', 'Marszałkowska 84/92'],
+    ['İstiklal Cd. No:8', 'İstiklal Caddesi 8'],
+    ['ул. Б. Полянка 5', 'улица Большая Полянка, 5'],
+    ['б-р Энтузиастов 2', 'бульвар Энтузиастов, 2'],
+    ['ш. Энтузиастов 2', 'шоссе Энтузиастов, 2'],
+  ],
+  'without the street type': [
+    ['Breslauer 10', 'Breslauer Straße 10'],
+    ['Kalver 92', 'Kalverstraat 92'],
+    ['Mannerheimin 13', 'Mannerheimintie 13'],
+    ['Urgell 127', "Carrer del Comte d'Urgell, 127"],
+    ['Verdi 2', 'Via Giuseppe Verdi 2'],
+    ['9 682nd', '9 682nd Avenue'],
+  ],
+  'with one typo': [
+    ['Römrestraße 47', 'Römerstraße 47'],
+    ['Tömerstraße 47', 'Römerstraße 47'],
+    ['ömerstraße 47', 'Römerstraße 47'],
+    ['Römerstrae 47', 'Römerstraße 47'],
+    ['20 Oka Street', '20 Oak Street'],
+    ['20 Ok Street', '20 Oak Street'],
+    ['20 Pak St', '20 Oak Street'],
+    ['20 Oak Streeet', '20 Oak Street'],
+    ['20 OakStreet', '20 Oak Street'],
+    ['30 OBrien Ave', "30 O'Brien Avenue"],
+    ['Carrer de Malorca 401, Barcelona, Catalunya', 'Carrer de Mallorca, 401'],
+    ['Пущкарёв переулок 3', 'Пушкарёв переулок, 3'],
+  ],
+};
+
+describe.each(Object.entries(CASES_BY_VARIANT))('an address %s', (_variant, cases) => {
+  it.each(cases)('"%s" finds "%s" first', async (query, expectedLabel) => {
+    const [result] = await target.findResults(query);
+
+    expect(result).toMatchObject({ label: expectedLabel, resultType: 'address' });
+  });
+});
+
+describe('a street that is being typed', () => {
+  const streets = CITIES.flatMap((city) => city.slice(3)).map((address) => address.split('|')[0]);
+  const cases = [
+    ...[...new Set(streets)].map((street) => [street, street]),
+    ['Roemerstrasse', 'Römerstraße'],
+    ['Römer Straße', 'Römerstraße'],
+    ['Breslauerstraße', 'Breslauer Straße'],
+    ['St Marks Place', 'Saint Marks Place'],
+    ['Oak Street, New York', 'Oak Street'],
+  ];
+
+  it.each(cases)('every prefix of "%s" lists "%s"', async (query, street) => {
+    for (let length = 3; length <= query.length; length++) {
+      const prefix = query.slice(0, length);
+
+      expect(await target.findLabels(prefix), prefix).toContain(street);
+    }
+  });
+});
