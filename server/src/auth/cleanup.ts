@@ -7,7 +7,7 @@ const EXPIRING_TABLES = ['sessions', 'signInCodes', 'rateLimitCounters'] as cons
 export function scheduleCleanup(server: Server, { database, clock }: ServerDependencies): void {
   const timer = setInterval(() => {
     deleteExpiredRows(database, clock.getCurrentTime()).catch((error) => server.log.error(error));
-  }, CLEANUP_INTERVAL_MS).unref();
+  }, CLEANUP_INTERVAL_MS);
   server.addHook('onClose', () => clearInterval(timer));
 }
 

@@ -38,7 +38,7 @@ export async function leaseCurrentGraph(
       .where('version', '=', version)
       .execute()
       .catch(() => {});
-  }, LEASE_RENEWAL_INTERVAL_MS).unref();
+  }, LEASE_RENEWAL_INTERVAL_MS);
   return {
     version,
     directory: getGraphDirectory(dataDirectory, version),
