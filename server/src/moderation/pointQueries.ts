@@ -1,7 +1,48 @@
-import type { PointUpdate } from '@pedalane/core';
-import type { Insertable } from 'kysely';
+import {
+  DUPLICATE_DISTANCE_M,
+  type Point,
+  type PointUpdate,
+  type Report,
+  type Submission,
+} from '@pedalane/core';
+import { sql, type Insertable } from 'kysely';
+import keyBy from 'lodash/keyBy.js';
 
 import type { Database, Tables } from '../database/connection';
+import { findPointsByIds, isWithinDistance } from '../points/queries';
+
+/**
+ * Returns, by contribution id, the active points of the contribution's category within
+ * `DUPLICATE_DISTANCE_M`, nearest first. One spatial query serves all `contributions`.
+ */
+export async function findPointsNearContributions(
+  database: Database,
+  contributions: (Submission | Report)[],
+): Promise<Map<string, Point[]>> {
+  const centers = contributions.map((contribution) => {
+    const { category, lat, lng } =
+      'draft' in contribution ? contribution.draft : contribution.point;
+    return { id: contribution.id, category, lat, lng };
+  });
+  const center = sql`st_point(centers.lng, centers.lat, 4326)`;
+  const { rows } = await sql<{ id: string; pointIds: string[] }>`
+    select centers.id, array(
+      select points.id from points
+      where points.status = 'active' and points.category = centers.category
+        and ${isWithinDistance(center, DUPLICATE_DISTANCE_M)}
+      order by st_distance(points.location::geography, ${center}::geography, false)
+    ) as point_ids
+    from json_to_recordset(${JSON.stringify(centers)})
+      as centers (id uuid, category text, lat float, lng float)
+  `.execute(database);
+
+  const points = await findPointsByIds(
+    database,
+    rows.flatMap(({ pointIds }) => pointIds),
+  );
+  const pointsById = keyBy(points, 'id');
+  return new Map(rows.map((row) => [row.id, row.pointIds.flatMap((id) => pointsById[id] ?? [])]));
+}
 
 export async function insertPoint(
   database: Database,

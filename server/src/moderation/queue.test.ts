@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { it } from '../../test/accountFixtures';
 import { formatStatus } from '../../test/apiClient';
@@ -11,6 +11,7 @@ import {
   submitPoint,
   submitReport,
 } from '../../test/contributionFixtures';
+import { getQueuePage } from './queue';
 
 /** Submits a point, a report and a business request twice over, and returns their ids. */
 async function fillQueue(rider, database) {
@@ -36,6 +37,13 @@ async function listPagedIds(moderator, limit) {
     pages.push(getIds(page.items));
   }
   return pages;
+}
+
+async function countPageQueries(database, limit) {
+  const transformResult = vi.fn(({ result }) => result);
+  const plugin = { transformQuery: ({ node }) => node, transformResult };
+  await getQueuePage(database.withPlugin(plugin), { limit });
+  return transformResult.mock.calls.length;
 }
 
 describe('GET /moderation/queue', () => {
@@ -99,6 +107,26 @@ describe('GET /moderation/queue', () => {
     const { items } = await moderator.getJson('/moderation/queue');
 
     expect(getIds(items[0].nearbyPoints)).toEqual([nearerId, fartherId]);
+  });
+
+  it('gives each item its own nearby points', async ({ rider, moderator, database }) => {
+    for (const offsetM of [0, 40, 500]) await submitPoint(rider, offsetFromDraft(offsetM));
+    const sharedId = await insertTestPoint(database, offsetFromDraft(20));
+    const otherId = await insertTestPoint(database, offsetFromDraft(45));
+
+    const { items } = await moderator.getJson('/moderation/queue');
+
+    expect(items.map(({ nearbyPoints }) => getIds(nearbyPoints))).toEqual([
+      [sharedId],
+      [otherId, sharedId],
+      [],
+    ]);
+  });
+
+  it('runs as many queries for six items as for two', async ({ rider, database }) => {
+    await fillQueue(rider, database);
+
+    expect(await countPageQueries(database, 6)).toBe(await countPageQueries(database, 2));
   });
 
   it.for([90, -90, Number.MIN_VALUE])(

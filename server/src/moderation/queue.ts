@@ -1,20 +1,25 @@
-import {
-  DUPLICATE_DISTANCE_M,
-  type PageQuery,
-  type QueueResponse,
-  type Report,
-  type ReportQueueItem,
-  type Submission,
-  type SubmissionQueueItem,
+import type {
+  PageQuery,
+  Point,
+  QueueResponse,
+  Report,
+  ReportQueueItem,
+  Submission,
+  SubmissionQueueItem,
 } from '@pedalane/core';
 import sortBy from 'lodash/sortBy.js';
 
 import { getReport } from '../contributions/reportQueries';
 import { getSubmission } from '../contributions/submissionQueries';
 import type { Database } from '../database/connection';
-import { findNearbyPoints } from '../points/queries';
 import { slicePage } from './pagination';
+import { findPointsNearContributions } from './pointQueries';
 import { findAuthorNames, listUndecidedContributions, type AuthorNames } from './queries';
+
+interface RelatedRows {
+  authorNames: AuthorNames;
+  nearbyPointsByItemId: Map<string, Point[]>;
+}
 
 export async function getQueuePage(
   database: Database,
@@ -23,13 +28,11 @@ export async function getQueuePage(
   const { contributions, totalCount } = await listUndecidedContributions(database, pageQuery);
   const sortedContributions = sortBy(contributions, ['createdAt', 'id']);
   const page = slicePage(sortedContributions, pageQuery.limit, ({ createdAt }) => createdAt);
-  const authorNames = await findAuthorNames(database, page.items);
-  const items = await Promise.all(
-    page.items.map((contribution) =>
-      'draft' in contribution
-        ? buildSubmissionItem(database, contribution, authorNames)
-        : buildReportItem(database, contribution, authorNames),
-    ),
+  const relatedRows = await findRelatedRows(database, page.items);
+  const items = page.items.map((contribution) =>
+    'draft' in contribution
+      ? buildSubmissionItem(contribution, relatedRows)
+      : buildReportItem(contribution, relatedRows),
   );
   return { items, totalCount, nextCursor: page.nextCursor };
 }
@@ -39,32 +42,41 @@ export async function getSubmissionItem(
   id: string,
 ): Promise<SubmissionQueueItem> {
   const submission = await getSubmission(database, id);
-  return buildSubmissionItem(database, submission, await findAuthorNames(database, [submission]));
+  return buildSubmissionItem(submission, await findRelatedRows(database, [submission]));
 }
 
 export async function getReportItem(database: Database, id: string): Promise<ReportQueueItem> {
   const report = await getReport(database, id);
-  return buildReportItem(database, report, await findAuthorNames(database, [report]));
+  return buildReportItem(report, await findRelatedRows(database, [report]));
 }
 
-async function buildSubmissionItem(
+async function findRelatedRows(
   database: Database,
+  contributions: (Submission | Report)[],
+): Promise<RelatedRows> {
+  const [authorNames, nearbyPointsByItemId] = await Promise.all([
+    findAuthorNames(database, contributions),
+    findPointsNearContributions(database, contributions),
+  ]);
+  return { authorNames, nearbyPointsByItemId };
+}
+
+function buildSubmissionItem(
   submission: Submission,
-  authorNames: AuthorNames,
-): Promise<SubmissionQueueItem> {
+  { authorNames, nearbyPointsByItemId }: RelatedRows,
+): SubmissionQueueItem {
   return {
     ...submission,
     authorName: authorNames.get(submission.userId) ?? '',
-    nearbyPoints: await findNearbyPoints(database, submission.draft, DUPLICATE_DISTANCE_M),
+    nearbyPoints: nearbyPointsByItemId.get(submission.id) ?? [],
   };
 }
 
-async function buildReportItem(
-  database: Database,
+function buildReportItem(
   report: Report,
-  authorNames: AuthorNames,
-): Promise<ReportQueueItem> {
-  const points = await findNearbyPoints(database, report.point, DUPLICATE_DISTANCE_M);
+  { authorNames, nearbyPointsByItemId }: RelatedRows,
+): ReportQueueItem {
+  const points = nearbyPointsByItemId.get(report.id) ?? [];
   return {
     ...report,
     type: 'report',
