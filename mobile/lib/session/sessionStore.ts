@@ -15,6 +15,8 @@ import {
 
 export interface SessionStore {
   getCredentials: () => Credentials;
+  /** Returns null for a guest. */
+  getUserId: () => string | null;
   startSession: (session: Session) => Promise<void>;
   /** Does nothing unless `user` is the one who is signed in. */
   updateUser: (user: SessionUser) => Promise<void>;
@@ -52,6 +54,7 @@ export async function openSessionStore(
 
   return {
     getCredentials: () => credentials,
+    getUserId: () => credentials.session?.user.id ?? null,
     startSession: (session) => updateCredentials({ session }),
     updateUser: async (user) => {
       const { session } = credentials;
