@@ -1,4 +1,5 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { Position } from '@pedalane/core';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +21,7 @@ import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 const CHIP_ROW_HEIGHT = 52;
 
 export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
   const [sheetHeight, setSheetHeight] = useState(tabBarClearance);
@@ -37,6 +39,10 @@ export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
     cameraControl.centerOnSelection,
   );
   const closeSheet = (): void => selectPoints([]);
+
+  function openAddPoint(position: Position | undefined): void {
+    navigation.navigate('SubmissionForm', { type: 'newPoint', position });
+  }
 
   return (
     <>
@@ -57,6 +63,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
         onViewportChange={cameraControl.saveCamera}
         onGestureStart={cameraControl.stopLocating}
         onPress={closeSheet}
+        onLongPress={openAddPoint}
       />
       <MapOverlay
         chips={<FilterChips filter={filter} onChange={setFilter} />}
@@ -68,7 +75,7 @@ export function MapScreen({ route }: StaticScreenProps<MapParams>): ReactNode {
         isSheetOpen={openSheet !== undefined}
         isLocating={cameraControl.isLocating}
         onLocate={cameraControl.startLocating}
-        onAddPoint={() => {}}
+        onAddPoint={() => openAddPoint(camera?.center)}
       />
       {openSheet === 'point' && (
         <PointSheet

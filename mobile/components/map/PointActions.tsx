@@ -1,32 +1,69 @@
 import type { Point } from '@pedalane/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ErrorText } from '@/components/forms/ErrorText';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Icon } from '@/components/ui/Icon';
+import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import { formatPointName } from '@/lib/format/point';
+import { createStylesHook } from '@/contexts/ThemeContext';
+import { describeRequestError } from '@/lib/api/requestError';
 import { usePlanRouteTo } from '@/lib/hooks/usePlanRouteTo';
+import { useSaveToggle } from '@/lib/hooks/useSaveToggle';
 import { t } from '@/lib/i18n';
+import { convertPointToPlace } from '@/lib/planner/convertPointToPlace';
+
+const SAVE_BUTTON_WIDTH = 54;
 
 export function PointActions({ point }: { point: Point }): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
   const planRouteTo = usePlanRouteTo();
-  const { lat, lng, address } = point;
+  const { isSaved, toggleSaved, error } = useSaveToggle(point);
 
   return (
-    <View style={styles.row}>
-      <ActionButton
-        icon="directions"
-        label={t('map.sheet.routeHere')}
-        onPress={() =>
-          planRouteTo({ lat, lng, label: formatPointName(point), secondaryLabel: address })
-        }
-        style={styles.mainButton}
-      />
+    <View style={styles.actions}>
+      {error && <ErrorText message={describeRequestError(error)} />}
+      <View style={styles.row}>
+        <ActionButton
+          icon="directions"
+          label={t('map.sheet.routeHere')}
+          onPress={() => planRouteTo(convertPointToPlace(point))}
+          style={styles.mainButton}
+        />
+        <PressTarget
+          aria-label={t(isSaved ? 'account.saved.remove' : 'account.saved.save')}
+          onPress={toggleSaved}
+          style={styles.saveButton}
+        >
+          <Icon name={isSaved ? 'bookmark' : 'bookmark-outline'} />
+        </PressTarget>
+      </View>
+      <View style={styles.links}>
+        <ActionButton
+          variant="text"
+          size="small"
+          label={t('map.sheet.reportProblem')}
+          onPress={() => navigation.navigate('ReportForm', { point })}
+        />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors, radii }) => ({
+  // The touch target of a text button already leaves space below its label.
+  actions: { gap: spacing.xs, marginBottom: -spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   mainButton: { flex: 1 },
-});
+  saveButton: {
+    width: SAVE_BUTTON_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.accentTint,
+  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+}));

@@ -1,16 +1,37 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoSavedPoints } from '@/components/account/NoSavedPoints';
+import { ListSection } from '@/components/ui/ListSection';
+import { ErrorState, LoadingState } from '@/components/ui/RequestStates';
+import { categoryIcons } from '@/constants/icons';
+import { useSavedPoints } from '@/lib/hooks/useSavedPoints';
 import { t } from '@/lib/i18n';
+import { convertPointToPlace } from '@/lib/planner/convertPointToPlace';
 
-import type { PlaceListProps } from './PlaceRow';
+import { PlaceRow, type PlaceListProps } from './PlaceRow';
 
-export function SavedPlaces(_listProps: PlaceListProps): ReactNode {
-  return (
-    <EmptyState
-      icon="bookmark-outline"
-      title={t('planner.saved.emptyTitle')}
-      message={t('planner.saved.emptyMessage')}
-    />
-  );
+/** Leaves out retired points, for which the Point sheet offers no route either. */
+export function SavedPlaces(listProps: PlaceListProps): ReactNode {
+  const { entries, query } = useSavedPoints();
+  const points = entries
+    .map(({ record }) => record.write.point)
+    .filter(({ status }) => status === 'active');
+
+  if (points.length > 0) {
+    return (
+      <ListSection title={t('planner.saved.title')}>
+        {points.map((point) => (
+          <PlaceRow
+            key={point.id}
+            place={convertPointToPlace(point)}
+            icon={categoryIcons[point.category]}
+            {...listProps}
+          />
+        ))}
+      </ListSection>
+    );
+  }
+  if (query.isLoading) return <LoadingState />;
+  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return <NoSavedPoints />;
 }

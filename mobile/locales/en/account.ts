@@ -1,1 +1,59 @@
-export const account = {};
+export const account = {
+  title: 'Profile',
+  guest: {
+    title: 'Make the map yours',
+    message: 'Sign in to save points, add new ones and follow what you send.',
+  },
+  sections: { map: 'Your map', team: 'Pedalane team', settings: 'Settings' },
+  addPoint: 'Add a point',
+  waitingCount: '{{itemCount}} waiting to send',
+  refusedCount: '{{itemCount}} not sent',
+  credit: 'Map data © OpenStreetMap contributors',
+  units: { title: 'Units', km: 'km', mi: 'mi', kmLabel: 'Kilometres', miLabel: 'Miles' },
+  name: {
+    title: 'Your name',
+    edit: 'Change your name',
+    label: 'Name',
+    hint: 'Only the team sees it, beside what you send.',
+  },
+  signIn: {
+    title: 'Sign in',
+    emailQuestion: 'What is your e-mail?',
+    reasons: {
+      default: 'We will send you a six-digit code. New here? The code creates your account.',
+      submit: 'Sign in to submit. We will send you a code, and your form stays as you left it.',
+      save: 'Sign in to save this point. We will send you a six-digit code.',
+      expired: 'You were signed out. Sign in again to continue; nothing you entered is lost.',
+    },
+    email: 'E-mail address',
+    emailPlaceholder: 'name@example.com',
+    sendCode: 'Send code',
+    codeQuestion: 'Check your inbox',
+    codeMessage: 'Enter the code that we sent to {{email}}. It works for {{minutes}} minutes.',
+    code: 'Six-digit code',
+    confirmCode: 'Continue',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    confirm: 'Yes, sign out',
+    message: 'Anything waiting to send stays on this phone until you sign in again.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your saved points, submissions, reports and messages are deleted for good. Points that were approved stay on the map, with no link to you.',
+    confirm: 'Delete my account',
+  },
+  saved: {
+    title: 'Saved points',
+    save: 'Save',
+    remove: 'Remove from saved points',
+    removeNamed: 'Remove {{name}} from saved points',
+    signedOutTitle: 'Sign in to save points',
+    signedOutMessage: 'Saved points are kept with your account.',
+  },
+};

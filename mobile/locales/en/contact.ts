@@ -12,6 +12,8 @@ export const contact = {
   userHint: 'The answer appears under Contact in your Profile.',
   send: 'Send',
   reply: 'Write a reply',
+  editReply: 'Edit reply',
+  deleteThread: 'Delete conversation',
   you: 'You',
   team: 'Pedalane team',
   preview: '{{authorName}}: {{text}}',

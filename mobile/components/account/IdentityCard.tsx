@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ListSection } from '@/components/ui/ListSection';
+import { spacing } from '@/constants/layout';
+import { createStylesHook } from '@/contexts/ThemeContext';
+import { t } from '@/lib/i18n';
+import type { SessionUser } from '@/lib/session/credentials';
+
+const AVATAR_SIZE = 56;
+
+export function UserCard({ user: { displayName, email } }: { user: SessionUser }): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <ListSection isPadded>
+      <View style={styles.row}>
+        <View aria-hidden style={styles.avatar}>
+          <AppText variant="title" color="onFill" allowFontScaling={false}>
+            {formatInitials(displayName)}
+          </AppText>
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="title" numberOfLines={2}>
+            {displayName}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {email}
+          </AppText>
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          label={t('account.name.edit')}
+          onPress={() => navigation.navigate('DisplayName')}
+          style={styles.editButton}
+        />
+      </View>
+    </ListSection>
+  );
+}
+
+export function GuestCard(): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <ListSection isPadded>
+      <View style={styles.row}>
+        <IconDisc icon="bike" size={AVATAR_SIZE} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{t('account.guest.title')}</AppText>
+          <AppText variant="secondary" color="secondaryText">
+            {t('account.guest.message')}
+          </AppText>
+        </View>
+      </View>
+      <ActionButton
+        label={t('account.signIn.title')}
+        onPress={() => navigation.navigate('SignIn', {})}
+      />
+    </ListSection>
+  );
+}
+
+/** A new account is named after its address, so "ada.moss" also has two words. */
+function formatInitials(displayName: string): string {
+  const words = displayName.split(/[\s._]+/).filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+const useStyles = createStylesHook(({ colors, radii }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.smd },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.capsule,
+    backgroundColor: colors.accentFill,
+  },
+  texts: { flex: 1 },
+  editButton: { marginHorizontal: -spacing.sm },
+}));

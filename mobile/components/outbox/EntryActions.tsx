@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { spacing } from '@/constants/layout';
+import { t } from '@/lib/i18n';
+import type { OutboxRecord } from '@/lib/outbox/outboxItem';
+
+import { DeleteRecordSheet } from './DeleteRecordSheet';
+
+interface EntryActionsProps {
+  record: OutboxRecord;
+  /** Names the record in the question before a deletion. */
+  title: string;
+  onEdit: () => void;
+}
+
+export function EntryActions({ record, title, onEdit }: EntryActionsProps): ReactNode {
+  // FlashList can recycle this component for another record while the question is open.
+  const [deletion, setDeletion] = useState<{ record: OutboxRecord; title: string } | null>(null);
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        size="small"
+        variant="secondary"
+        icon="pencil-outline"
+        label={t('contributions.item.edit')}
+        onPress={onEdit}
+        style={styles.button}
+      />
+      <ActionButton
+        size="small"
+        variant="dangerSecondary"
+        icon="trash-can-outline"
+        label={t('contributions.item.delete')}
+        onPress={() => setDeletion({ record, title })}
+        style={styles.button}
+      />
+      {deletion && <DeleteRecordSheet {...deletion} onClose={() => setDeletion(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: 112 },
+});

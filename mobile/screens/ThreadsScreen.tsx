@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThreadCard } from '@/components/contact/ThreadCard';
+import { EntryList } from '@/components/outbox/EntryList';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { GUTTER, spacing } from '@/constants/layout';
+import { useThreads } from '@/lib/hooks/useThreads';
+import { t } from '@/lib/i18n';
+
+export function ThreadsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const threads = useThreads();
+
+  return (
+    <Page title={t('contact.title')}>
+      <EntryList
+        list={threads}
+        renderEntry={(entry) => <ThreadCard {...entry} />}
+        emptyState={
+          <EmptyState
+            icon="message-text-outline"
+            title={t('contact.emptyTitle')}
+            message={t('contact.emptyMessage')}
+          />
+        }
+      />
+      <ActionButton
+        size="large"
+        icon="pencil-outline"
+        label={t('contact.newMessage')}
+        onPress={() => navigation.navigate('ThreadForm', {})}
+        style={[styles.button, { marginBottom: insets.bottom + spacing.smd }]}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ button: { marginHorizontal: GUTTER, marginTop: spacing.sm } });
