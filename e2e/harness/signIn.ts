@@ -3,10 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { userSchema } from '@pedalane/core';
 import type { Page } from '@playwright/test';
 
-import { CREDENTIALS_KEY, type Credentials } from '@/lib/session/credentials';
+import type { CREDENTIALS_KEY, Credentials } from '@/lib/session/credentials';
 
 import { getSignInCode, type Account } from './accounts';
 import { getServerUrls } from './serverUrls';
+
+// Playwright cannot import values from mobile/, which is not an ES module package.
+const STORAGE_KEY: typeof CREDENTIALS_KEY = 'credentials.v1';
 
 /** Makes the app start signed in as `account`. Call it before the first `phone.launchApp()`. */
 export async function storeSession(page: Page, { api, ...account }: Account): Promise<void> {
@@ -20,7 +23,7 @@ export async function storeSession(page: Page, { api, ...account }: Account): Pr
   await page.addInitScript(
     // The script runs at every launch, and must not undo a sign-out.
     ({ key, text }) => sessionStorage.setItem(key, sessionStorage.getItem(key) ?? text),
-    { key: CREDENTIALS_KEY, text: JSON.stringify(credentials) },
+    { key: STORAGE_KEY, text: JSON.stringify(credentials) },
   );
 }
 
