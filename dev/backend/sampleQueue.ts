@@ -1,4 +1,5 @@
 import {
+  createBoxAround,
   formatBoundingBox,
   offsetPosition,
   type PointsResponse,
@@ -50,15 +51,7 @@ export async function restoreSampleQueue(backend: Backend): Promise<void> {
 }
 
 async function addItemsAboutExistingPoint(rider: ApiClient, center: Position): Promise<void> {
-  const { lat: south, lng: west } = offsetPosition(center, {
-    eastM: -SEARCH_RADIUS_M,
-    northM: -SEARCH_RADIUS_M,
-  });
-  const { lat: north, lng: east } = offsetPosition(center, {
-    eastM: SEARCH_RADIUS_M,
-    northM: SEARCH_RADIUS_M,
-  });
-  const bbox = formatBoundingBox({ west, south, east, north });
+  const bbox = formatBoundingBox(createBoxAround(center, SEARCH_RADIUS_M));
   const { points } = await rider.getJson<PointsResponse>(`/points?bbox=${bbox}&categories=store`);
   const store = points.find(({ name }) => name.length > 1);
   if (!store) return;
@@ -74,6 +67,7 @@ async function addItemsAboutExistingPoint(rider: ApiClient, center: Position): P
       ...offsetPosition(store, { eastM: 15 }),
       category: 'store',
       name: store.name,
+      hours: 'Mon–Sat 9:30–18:30',
       notes: 'Sells second-hand bikes too.',
     },
     duplicateConfirmed: true,

@@ -1,4 +1,4 @@
-import type { Position } from './position';
+import { offsetPosition, type Position } from './position';
 
 /** `west` is greater than `east` when the box crosses the antimeridian. */
 export interface BoundingBox {
@@ -6,6 +6,18 @@ export interface BoundingBox {
   south: number;
   east: number;
   north: number;
+}
+
+/** Returns the box that reaches `radiusM` from `center`, cut at the poles and the antimeridian. */
+export function createBoxAround(center: Position, radiusM: number): BoundingBox {
+  const southWest = offsetPosition(center, { eastM: -radiusM, northM: -radiusM });
+  const northEast = offsetPosition(center, { eastM: radiusM, northM: radiusM });
+  return {
+    west: Math.max(southWest.lng, -180),
+    south: Math.max(southWest.lat, -90),
+    east: Math.min(northEast.lng, 180),
+    north: Math.min(northEast.lat, 90),
+  };
 }
 
 /** Returns the value of a `bbox` query parameter. */

@@ -10,3 +10,7 @@ it.each([
 ])('formats %d m in %s as %s', (distanceM, units, expected) => {
   expect(formatDistanceLabel(distanceM, units)).toBe(expected);
 });
+
+it('rounds a short distance to shortStep', () => {
+  expect(formatDistanceLabel(4.2, 'km', 1)).toBe('4 m');
+});

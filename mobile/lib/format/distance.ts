@@ -15,16 +15,24 @@ const unitSystems = {
   mi: { shortUnit: 'ft', shortUnitM: METERS_PER_MILE / FEET_PER_MILE, longUnitM: METERS_PER_MILE },
 } as const;
 
-/** Rounds to 10 m or 10 ft below 1000 of them, and to a tenth of a kilometre or mile above. */
-export function roundDistance(distanceM: number, units: DistanceUnits): RoundedDistance {
+/** Rounds to `shortStep` metres or feet below 1000, and to a tenth of a kilometre or mile above. */
+export function roundDistance(
+  distanceM: number,
+  units: DistanceUnits,
+  shortStep = 10,
+): RoundedDistance {
   const { shortUnit, shortUnitM, longUnitM } = unitSystems[units];
-  const shortValue = Math.round(distanceM / shortUnitM / 10) * 10;
+  const shortValue = Math.round(distanceM / shortUnitM / shortStep) * shortStep;
   if (shortValue < 1000) return { value: shortValue, unit: shortUnit };
   return { value: Math.round((distanceM / longUnitM) * 10) / 10, unit: units };
 }
 
-export function formatDistanceLabel(distanceM: number, units: DistanceUnits): string {
-  const { value, unit } = roundDistance(distanceM, units);
+export function formatDistanceLabel(
+  distanceM: number,
+  units: DistanceUnits,
+  shortStep?: number,
+): string {
+  const { value, unit } = roundDistance(distanceM, units, shortStep);
   return t(`common.distance.${unit}`, {
     value: value.toFixed(unit === units && value < 100 ? 1 : 0),
   });
