@@ -32,7 +32,7 @@ export const lightColors = {
   neutralTint: '#E9ECEB',
 
   translucentSurface: 'rgba(255, 255, 255, 0.86)',
-  tonalSurface: '#EEF5F1',
+  tonalSurface: '#F4FBF7',
   tabIndicator: '#D5E7DF',
   handle: '#C4CBC8',
   ripple: 'rgba(18, 26, 23, 0.12)',

@@ -44,7 +44,7 @@ export function createTheme(
   colorScheme: Theme['colorScheme'],
 ): Theme {
   const colors = colorScheme === 'dark' ? darkColors : lightColors;
-  const shadowGeometry = platformStyle === 'ios' ? '0 3px 12px' : '0 1px 5px';
+  const shadowGeometry = platformStyle === 'ios' ? '0 3px 12px' : '0 2px 6px 1px';
   return {
     ...platformTokens[platformStyle],
     platformStyle,
