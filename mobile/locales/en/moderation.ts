@@ -4,8 +4,7 @@ export const moderation = {
   waitingCount: '{{total}} waiting',
   centerMap: 'Centre the map on the pin',
   emptyValue: 'Not given',
-  refreshFailed: 'This list may be out of date',
-  nextPageFailed: 'The rest could not be loaded',
+  nextPageFailed: 'The rest of the list could not be loaded.',
   age: {
     now: 'just now',
     minutes: '{{minutes}} min ago',
