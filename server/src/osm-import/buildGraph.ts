@@ -4,6 +4,9 @@ import { OperatorError } from '../commands/runCommand';
 import { createDirectory, syncDirectory } from './dataDirectory';
 import type { MergedExtract } from './types';
 
+/** The error also ends a running COPY, and PostgreSQL drops a connection that sends it over 10 kB. */
+const MAX_ERROR_LENGTH = 2000;
+
 export interface GraphTask extends Omit<MergedExtract, 'signal'> {
   graphDirectory: string;
 }
@@ -21,7 +24,8 @@ export async function buildGraph(
     cancelSignal: signal,
     gracefulCancel: true,
   }).catch(({ stderr, shortMessage }: ExecaError) => {
-    throw new OperatorError(`Cannot build the routing graph. ${String(stderr || shortMessage)}`);
+    const output = String(stderr || shortMessage).slice(-MAX_ERROR_LENGTH);
+    throw new OperatorError(`Cannot build the routing graph. ${output}`);
   });
   await syncDirectory(graphDirectory);
 }
