@@ -1,6 +1,9 @@
+import path from 'node:path';
+
 import { defineProject } from 'vitest/config';
 
 export default defineProject({
+  resolve: { alias: { '@': path.join(import.meta.dirname, '../mobile') } },
   test: {
     name: 'dev',
     globalSetup: '../server/test/globalSetup.ts',

@@ -33,6 +33,7 @@ export function createOutboxSender({
   refreshList,
 }: SenderDependencies): OutboxSender {
   let isStarted = false;
+  let isFlushing = false;
   let lastFlush = Promise.resolve();
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -75,6 +76,7 @@ export function createOutboxSender({
   }
 
   async function sendWaitingItems(): Promise<void> {
+    isFlushing = true;
     clearTimeout(retryTimer);
     try {
       for (let item = findNextItem(); item; item = findNextItem()) await advanceItem(item);
@@ -82,17 +84,24 @@ export function createOutboxSender({
       if (!findNextItem()) return;
       failureCount += 1;
       retryTimer = setTimeout(() => void flushItems(), computeRetryDelayMs(failureCount, error));
+    } finally {
+      isFlushing = false;
     }
   }
 
   function flushItems(): Promise<void> {
-    lastFlush = lastFlush.then(sendWaitingItems);
+    if (!isFlushing) lastFlush = sendWaitingItems();
     return lastFlush;
   }
 
+  function resetBackoffAndFlush(): void {
+    failureCount = 0;
+    void flushItems();
+  }
+
   function startSending(): () => void {
-    const unsubscribeConnectivity = connectivity.subscribe(() => void flushItems());
-    const unsubscribeSession = sessionStore.subscribe(() => void flushItems());
+    const unsubscribeConnectivity = connectivity.subscribe(resetBackoffAndFlush);
+    const unsubscribeSession = sessionStore.subscribe(resetBackoffAndFlush);
     isStarted = true;
     void flushItems();
     return () => {
