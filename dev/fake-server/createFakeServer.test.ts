@@ -14,6 +14,7 @@ import {
   STATION_STATUS_MAX_AGE_MS,
   submissionSchema,
   submissionsResponseSchema,
+  threadMessageSchema,
   threadSchema,
   threadsResponseSchema,
   userSchema,
@@ -36,6 +37,7 @@ it.each([
   ['GET', `/points/${points[0].id}`, pointSchema],
   ['POST', '/auth/sessions', sessionResponseSchema],
   ['GET', '/me', userSchema],
+  ['PATCH', '/me', userSchema],
   ['GET', '/me/saved-points', savedPointsResponseSchema],
   ['GET', '/submissions', submissionsResponseSchema],
   ['POST', '/submissions', submissionSchema],
@@ -44,6 +46,8 @@ it.each([
   ['GET', '/threads', threadsResponseSchema],
   ['POST', '/threads', threadSchema],
   ['GET', `/threads/${thread.id}`, threadSchema],
+  ['PATCH', `/threads/${thread.id}`, threadSchema],
+  ['POST', `/threads/${thread.id}/messages`, threadMessageSchema],
   ['GET', '/moderation/queue', errorResponseSchema],
 ])('answers %s %s in the shape of its schema', async (method, url, schema) => {
   const body = (await server.inject({ method, url })).json();

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import type { ErrorResponse } from '@pedalane/core';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { PREVIEW_CORS_OPTIONS } from '../network';
 import lanes from './responses/lanes.json';
@@ -31,18 +31,31 @@ export async function createFakeServer(): Promise<FastifyInstance> {
   server.get('/points', () => ({ points, isTruncated: false }));
   for (const point of points) server.get(`/points/${point.id}`, () => point);
 
-  server.post('/auth/codes', (_request, reply) => reply.status(204).send());
+  server.post('/auth/codes', sendNoContent);
   server.post('/auth/sessions', () => ({ token: 'fake-token', user }));
-  server.delete('/auth/sessions/current', (_request, reply) => reply.status(204).send());
+  server.delete('/auth/sessions/current', sendNoContent);
   server.get('/me', () => user);
-  server.get('/me/saved-points', () => ({ points: [] }));
+  server.patch('/me', () => user);
+  server.delete('/me', sendNoContent);
+  server.get('/me/saved-points', () => ({ points: points.slice(-1) }));
+  server.put('/me/saved-points/:id', sendNoContent);
+  server.delete('/me/saved-points/:id', sendNoContent);
 
   const point = points.find(({ id }) => id === report.pointId);
   const items = { submissions: submission, reports: { ...report, point }, threads: thread };
   for (const [resourceName, item] of Object.entries(items)) {
     server.get(`/${resourceName}`, () => ({ [resourceName]: [item] }));
     server.post(`/${resourceName}`, (_request, reply) => reply.status(201).send(item));
+    server.patch(`/${resourceName}/:id`, () => item);
+    server.delete(`/${resourceName}/:id`, sendNoContent);
   }
   server.get(`/threads/${thread.id}`, () => thread);
+  server.post(`/threads/${thread.id}/messages`, (_request, reply) =>
+    reply.status(201).send(thread.messages[0]),
+  );
   return server;
+}
+
+function sendNoContent(_request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return reply.status(204).send();
 }
