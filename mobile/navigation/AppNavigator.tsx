@@ -3,6 +3,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { SessionExpiryPrompt } from '@/components/account/SessionExpiryPrompt';
 import { ResumeRideOffer } from '@/components/ride/ResumeRideOffer';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { MapScreen } from '@/screens/MapScreen';
@@ -21,6 +22,7 @@ const Tabs = createBottomTabNavigator({
     <>
       {children}
       <ResumeRideOffer />
+      <SessionExpiryPrompt />
     </>
   ),
   screenOptions: { headerShown: false },

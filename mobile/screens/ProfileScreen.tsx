@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountSection } from '@/components/account/AccountSection';
 import { GuestCard, UserCard } from '@/components/account/IdentityCard';
 import { UnitsRow } from '@/components/account/UnitsRow';
+import { ModerationSection } from '@/components/moderation/ModerationSection';
 import { OutboxSummaryRow } from '@/components/outbox/OutboxSummaryRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,6 +31,7 @@ export function ProfileScreen(): ReactNode {
         {t('account.title')}
       </AppText>
       {user ? <UserCard user={user} /> : <GuestCard />}
+      <ModerationSection />
       <ListSection title={t('account.sections.map')}>
         <OutboxSummaryRow
           kinds={['savedPoint']}

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/ListSection';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import type { ThreadEntry } from '@/lib/hooks/useThreads';
+import { useReplyItems, type ThreadEntry } from '@/lib/hooks/useThreads';
 import { t } from '@/lib/i18n';
 
 /** A press opens the conversation, or the form while the server does not have the thread. */
@@ -18,6 +18,7 @@ export function ThreadCard({ record, resource, item }: ThreadEntry): ReactNode {
   const navigation = useNavigation();
   const { subject, text } = record.write.body;
   const lastMessage = item ? undefined : resource?.messages.at(-1);
+  const replyItem = useReplyItems(record.resourceId)[0];
   const openForm = (): void => navigation.navigate('ThreadForm', { record });
 
   return (
@@ -28,7 +29,7 @@ export function ThreadCard({ record, resource, item }: ThreadEntry): ReactNode {
           style={styles.summary}
         >
           <EntryStatusRow
-            item={item}
+            item={item ?? replyItem}
             serverStatus={resource?.status}
             time={resource?.lastMessageAt}
           />

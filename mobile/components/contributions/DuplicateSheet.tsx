@@ -10,9 +10,8 @@ import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createPinMarker } from '@/components/ui/mapMarkers';
 import { spacing } from '@/constants/layout';
 import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
-import { formatDistanceLabel } from '@/lib/format/distance';
 import { formatPointName } from '@/lib/format/point';
-import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
+import { useShortDistanceFormat } from '@/lib/hooks/useShortDistanceFormat';
 import { t } from '@/lib/i18n';
 import type { DuplicateWarning } from '@/lib/outbox/duplicateWarning';
 
@@ -34,10 +33,10 @@ export function DuplicateSheet({
 }: DuplicateSheetProps): ReactNode {
   const theme = useAppTheme();
   const styles = useStyles();
-  const units = useDistanceUnits();
+  const formatDistance = useShortDistanceFormat();
   const { draft } = confirmedWrite.body;
   const [cameraTarget] = useState({ center: draft, zoom: MAP_ZOOM });
-  const distance = formatDistanceLabel(computeDistanceM(draft, existingPoint), units);
+  const distance = formatDistance(computeDistanceM(draft, existingPoint));
   const facts = [t('contributions.duplicate.distance', { distance }), existingPoint.address];
 
   return (

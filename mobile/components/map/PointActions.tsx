@@ -41,14 +41,12 @@ export function PointActions({ point }: { point: Point }): ReactNode {
           <Icon name={isSaved ? 'bookmark' : 'bookmark-outline'} />
         </PressTarget>
       </View>
-      <View style={styles.links}>
-        <ActionButton
-          variant="text"
-          size="small"
-          label={t('map.sheet.reportProblem')}
-          onPress={() => navigation.navigate('ReportForm', { point })}
-        />
-      </View>
+      <ActionButton
+        variant="text"
+        size="small"
+        label={t('map.sheet.reportProblem')}
+        onPress={() => navigation.navigate('ReportForm', { point })}
+      />
     </View>
   );
 }
@@ -65,5 +63,4 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.accentTint,
   },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));

@@ -1,6 +1,7 @@
 import type { Point, Position } from '@pedalane/core';
 import type { ReactNode } from 'react';
 
+import { ModeratorPointActions } from '@/components/moderation/ModeratorPointActions';
 import { InlineNotice } from '@/components/ui/Notice';
 import { ErrorState, LoadingState } from '@/components/ui/RequestStates';
 import { Sheet } from '@/components/ui/Sheet';
@@ -43,6 +44,7 @@ export function PointSheet({
         {point && <PointHeading point={point} riderPosition={riderPosition} />}
       </SheetHeader>
       {point && <PointBody point={point} />}
+      {point && <ModeratorPointActions point={point} />}
       {!point && (error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />)}
     </Sheet>
   );

@@ -1,7 +1,9 @@
+import { openSessionStore } from '@/lib/session/sessionStore';
 import { createFakeServices } from '@/test/fakeServices';
 import { mockApi } from '@/test/mockApi';
+import { createSignedInServices } from '@/test/session';
 
-import { createHttpClient } from './client';
+import { authorizeRequests, createAuthorizationHeader, createHttpClient } from './client';
 import { ConnectionError, describeRequestError } from './requestError';
 
 function requestErrorDescription() {
@@ -37,4 +39,41 @@ it("hides a proxy's error page", async () => {
   mockApi.onGet().reply(502, '<h1>Bad Gateway</h1>');
 
   expect(await requestErrorDescription()).toBe('Something went wrong. Please try again.');
+});
+
+describe('with a session', () => {
+  async function createAuthorizedClient() {
+    const services = await createSignedInServices();
+    const sessionStore = await openSessionStore(services.tokenStore, jest.fn());
+    const client = createHttpClient(services);
+    authorizeRequests(client, sessionStore);
+    return { client, sessionStore };
+  }
+
+  it('sends the guest token to /threads, but not to other calls', async () => {
+    const { client } = await createAuthorizedClient();
+    mockApi.onGet().reply(200);
+
+    const responses = await Promise.all([client.get('/threads'), client.get('/geocode')]);
+
+    expect(responses.map(({ config }) => config.headers.has('guest-token'))).toEqual([true, false]);
+  });
+
+  it("does not add the bearer token to a guest's request", async () => {
+    const { client } = await createAuthorizedClient();
+
+    const { config } = await client.get('/me', { headers: createAuthorizationHeader(undefined) });
+
+    expect(config.headers.toJSON()).not.toHaveProperty('authorization');
+  });
+
+  it('ignores a 401 for an earlier token', async () => {
+    const { client, sessionStore } = await createAuthorizedClient();
+    mockApi.onGet('/me').reply(401);
+
+    const request = client.get('/me', { headers: createAuthorizationHeader('earlier-token') });
+
+    await expect(request).rejects.toMatchObject({ status: 401 });
+    expect(sessionStore.getUserId()).not.toBeNull();
+  });
 });

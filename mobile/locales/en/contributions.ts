@@ -78,7 +78,7 @@ export const contributions = {
   },
   duplicate: {
     title: 'Is it already on the map?',
-    message: 'This point of the same category is close to your pin.',
+    message: 'A similar point is close to your pin.',
     distance: '{{distance}} from your pin',
     confirm: 'Submit anyway',
     review: 'See the existing point',

@@ -1,0 +1,65 @@
+import { expect, NEARBY_POINTS, test } from './fixtures';
+import { getMarker } from './harness/map';
+import { getField, openPlanner } from './harness/planner';
+import { getVisibleText, openProfile, openProfileRow, pressButton } from './harness/profile';
+import { completeSignIn, storeSession } from './harness/signIn';
+
+test('saves a point after sign-in, and offers it in the planner', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const { name } = NEARBY_POINTS.rack;
+  await phone.launchApp();
+  await getMarker(page, name).click();
+  await pressButton(page, 'Save');
+  await completeSignIn(page, (await createAccount()).email);
+  await page.getByRole('button', { name: 'Remove from saved points' }).waitFor();
+  await pressButton(page, 'Close');
+
+  await openPlanner(page);
+  await getField(page, 'To').click();
+  await page.getByRole('checkbox', { name: 'Saved' }).click();
+  await pressButton(page, new RegExp(`^${name}`));
+
+  await expect(getField(page, 'To')).toContainText(name);
+});
+
+test('stores the units with the account', async ({ page, phone, createAccount }) => {
+  const account = await createAccount();
+  await storeSession(page, account);
+  await phone.launchApp();
+  await openProfile(page);
+
+  await page.getByRole('radio', { name: 'Miles' }).click();
+
+  await expect
+    .poll(async () => (await account.api.get('/me')).json())
+    .toMatchObject({ units: 'mi' });
+});
+
+test('deletes the account after a confirmation', async ({ page, phone, createAccount }) => {
+  const account = await createAccount();
+  await storeSession(page, account);
+  await phone.launchApp();
+
+  await openProfileRow(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect((await account.api.get('/me', { failOnStatusCode: false })).status()).toBe(401);
+});
+
+test('opens sign-in when the server no longer accepts the token', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await storeSession(page, account);
+  await account.api.delete('/me');
+
+  await phone.launchApp();
+
+  await expect(getVisibleText(page, /^You were signed out/)).toBeVisible();
+});
