@@ -9,20 +9,25 @@
  * docs/routing.md lists the resulting factors.
  */
 
-// Without motor traffic and with one road class, Valhalla adds no costs of its own at junctions.
-const STREET_TAGS = { highway: 'residential', motor_vehicle: 'no' };
+/**
+ * Without motor traffic and with one road class, Valhalla adds no costs of its own at junctions.
+ * Below tertiary it prunes dead ends, and so misses the only link between two small networks.
+ */
+const STREET_TAGS = { highway: 'tertiary', motor_vehicle: 'no' };
 /** Valhalla reads a way that is open to bicycles alone as a cycleway, which has no stress. */
 const CYCLEWAY_TAGS = { ...STREET_TAGS, foot: 'no' };
 /** `cycleway=track` keeps the cost near a cycleway's while the penalty is 0. */
-const ROAD_TAGS = { ...STREET_TAGS, cycleway: 'track', maxspeed: '85' };
+const ROAD_TAGS = { ...STREET_TAGS, cycleway: 'track', maxspeed: '75' };
 const PENALTY_TAGS = { bicycle: 'use_sidepath' };
 
 export const COST_CLASS_TAGS = {
   lane: CYCLEWAY_TAGS,
   besideLane: ROAD_TAGS,
   partlyBesideLane: { ...CYCLEWAY_TAGS, ...PENALTY_TAGS },
+  /** A cycleway, because on a road Valhalla counts only the exits that are open to cars. */
+  roundabout: { ...CYCLEWAY_TAGS, ...PENALTY_TAGS },
   noLane: { ...ROAD_TAGS, ...PENALTY_TAGS },
-  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '110' },
+  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '100' },
   /** An alley, so that `alley_penalty` prices getting off the bicycle. */
   dismount: {
     highway: 'service',

@@ -1,6 +1,8 @@
 import type { Position } from '@pedalane/core';
 import { driveSide } from '@rapideditor/country-coder';
 
-export function findDrivingSide({ lat, lng }: Position): 'left' | 'right' {
+import type { Side } from './types';
+
+export function findDrivingSide({ lat, lng }: Position): Side {
   return driveSide([lng, lat]) === 'left' ? 'left' : 'right';
 }

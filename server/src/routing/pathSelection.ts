@@ -19,10 +19,11 @@ export function selectPaths(paths: Path[]): ProfilePath[] {
 
   // A path with fewer lanes is a choice only if it saves time.
   const fasterPaths = paths.filter(({ durationS }) => durationS < mostLanes.durationS);
-  const [fastest, ...middlePaths] = sortedUniqBy(
-    sortBy(fasterPaths, 'durationS'),
-    'durationS',
-  ).filter((path) => !sharesCorridor(path, mostLanes));
+  // Several lane weights often give the same path.
+  const distinctPaths = sortedUniqBy(sortBy(fasterPaths, 'durationS'), 'durationS');
+  const [fastest, ...middlePaths] = distinctPaths.filter(
+    (path) => !sharesCorridor(path, mostLanes),
+  );
   if (!fastest) return selection;
 
   const balanced = middlePaths.find((path) => !sharesCorridor(path, fastest));
@@ -30,16 +31,15 @@ export function selectPaths(paths: Path[]): ProfilePath[] {
   return [...selection, { routingProfile: 'fastest', path: fastest }];
 }
 
-/** Returns the path for one profile. A profile without a corridor of its own takes the nearest. */
+/** Chooses the one of `paths`, which ascend in lane weight, that suits `routingProfile` best. */
 export function selectProfilePath(paths: Path[], routingProfile: RoutingProfile): ProfilePath[] {
-  const path = { fastest: paths[0], balanced: paths[1] ?? paths[0], mostLanes: paths.at(-1) }[
-    routingProfile
-  ];
+  const [fastest, balanced = fastest] = paths;
+  const path = { fastest, balanced, mostLanes: paths.at(-1) }[routingProfile];
   return path ? [{ routingProfile, path }] : [];
 }
 
 /** Uses the matching rule of lane share, so a street and the path beside it are one corridor. */
-export function sharesCorridor(first: Path, second: Path): boolean {
+function sharesCorridor(first: Path, second: Path): boolean {
   const [shorter, longer] = first.distanceM < second.distanceM ? [first, second] : [second, first];
   const corridor = createLaneIndex([{ kind: 'path', coords: longer.coords }]);
   return computeLaneShare(shorter.line, corridor).percent > MAX_OVERLAP_PERCENT;

@@ -1,19 +1,20 @@
 import { access } from 'node:fs/promises';
+import path from 'node:path';
 
 import type { Position } from '@pedalane/core';
 import pLimit from 'p-limit';
 
 import type { Path } from './types';
-import { createActor } from './valhallaActor';
+import { createActor, ignoreNoPathError } from './valhallaActor';
 import { createValhallaConfig } from './valhallaConfig';
 import { createLocation, createRouteRequest, type PathQuery } from './valhallaRequest';
 import { parsePath, type ValhallaRoute } from './valhallaResponse';
 
-/** Searches share libuv's thread pool with compression and DNS, which need one thread left free. */
+/** Searches share libuv's thread pool with DNS and file access, which need one thread left free. */
 const SEARCH_THREAD_COUNT = Math.max(1, Number(process.env.UV_THREADPOOL_SIZE ?? 4) - 1);
 
-/** Unconnected regions, no edge near a location, and no path. */
-const NO_PATH_ERROR_CODES: unknown[] = [170, 171, 442];
+/** The subdirectory that holds every tile of a graph without a hierarchy. */
+const TILE_LEVEL = '2';
 
 export interface RoutingEngine {
   /** The version of the graph that this process loaded at start-up. */
@@ -35,18 +36,14 @@ export function openRoutingEngine(graph: { version: string; directory: string })
     graphVersion: graph.version,
 
     async checkGraph() {
-      await access(graph.directory);
+      await access(path.join(graph.directory, TILE_LEVEL));
       await actor.status({});
     },
 
     async findPath(query) {
-      try {
-        const response = await limitConcurrency(() => actor.route(createRouteRequest(query)));
-        return parsePath(response as ValhallaRoute);
-      } catch (error) {
-        if (NO_PATH_ERROR_CODES.includes((error as { code?: unknown }).code)) return undefined;
-        throw error;
-      }
+      const request = createRouteRequest(query);
+      const response = await limitConcurrency(() => actor.route(request)).catch(ignoreNoPathError);
+      return response && parsePath(response as ValhallaRoute);
     },
 
     async isNearNetwork(position) {

@@ -1,15 +1,16 @@
 import type { Coordinate, MeasuredLine, RouteWarning } from '@pedalane/core';
 
 export type TravelMode = 'ride' | RouteWarning;
+export type Side = 'left' | 'right';
 
 /** The part of a path from one of Valhalla's manoeuvres to the next. */
 export interface PathSection {
   startM: number;
-  name: string;
+  name?: string;
   travelMode: TravelMode;
-  /** Set where the section starts at a fork whose branches all lead nearly straight on. */
-  forkSide?: 'left' | 'right';
-  /** Set where the section runs on a roundabout, and the path leaves it. */
+  /** Set where another way also leads nearly straight on from the start of the section. */
+  forkSide?: Side;
+  /** Set where the section runs on a roundabout. */
   roundaboutExitNumber?: number;
 }
 

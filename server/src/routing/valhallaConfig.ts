@@ -1,3 +1,4 @@
+import { MAX_SNAP_DISTANCE_M } from '@pedalane/core';
 import merge from 'lodash/merge.js';
 
 const TILE_CACHE_BYTES_PER_THREAD = 256 * 2 ** 20;
@@ -73,7 +74,8 @@ export function createValhallaConfig(tileDirectory: string): object {
       // Without a database of countries, the driving side comes from each way's tags.
       data_processing: { use_admin_db: false, infer_internal_intersections: false },
     },
+    // By default a search goes on past the best path, which only a graph with shortcuts needs.
     thor: { bidirectional_astar: { threshold_delta: 0 } },
-    service_limits: { max_reachability: 1000 },
+    service_limits: { max_radius: MAX_SNAP_DISTANCE_M },
   });
 }

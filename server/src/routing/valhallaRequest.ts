@@ -11,9 +11,10 @@ export interface PathQuery extends TripEndpoints {
   hasWideSnapping?: boolean;
 }
 
-// Valhalla also tries the nearest way from which `minimum_reachability` nodes can be reached.
+/** The nearest way, and the nearest one from which 12 nodes can be reached. */
 const NARROW_SNAPPING = { radius: 0, minimum_reachability: 12 };
-const WIDE_SNAPPING = { radius: 100, minimum_reachability: 500 };
+/** Every way in range. Valhalla charges for the distance to a way, and so prefers a near one. */
+const WIDE_SNAPPING = { radius: MAX_SNAP_DISTANCE_M, minimum_reachability: 0 };
 
 export function createRouteRequest(query: PathQuery): object {
   return {

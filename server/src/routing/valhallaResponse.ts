@@ -1,6 +1,6 @@
 import { decodePolyline, measureLine, type Coordinate, type MeasuredLine } from '@pedalane/core';
 
-import type { Path, PathSection, TravelMode } from './types';
+import type { Path, Side, TravelMode } from './types';
 
 interface ValhallaManeuver {
   type: number;
@@ -22,10 +22,12 @@ const SHAPE_PRECISION = 6;
 const POLYLINE_UNITS_PER_DEGREE = 1e5;
 
 // Values of Maneuver.Type in Valhalla's directions.proto.
-const STAIRS_MANEUVER_TYPE = 40;
-const FORK_SIDES_BY_MANEUVER_TYPE: Record<number, PathSection['forkSide']> = {
-  23: 'right',
-  24: 'left',
+const MANEUVER_TYPE = { slightRight: 9, slightLeft: 16, stayRight: 23, stayLeft: 24, stairs: 40 };
+const FORK_SIDES_BY_MANEUVER_TYPE: Record<number, Side> = {
+  [MANEUVER_TYPE.slightRight]: 'right',
+  [MANEUVER_TYPE.stayRight]: 'right',
+  [MANEUVER_TYPE.slightLeft]: 'left',
+  [MANEUVER_TYPE.stayLeft]: 'left',
 };
 
 export function parsePath({ trip }: ValhallaRoute): Path {
@@ -36,7 +38,7 @@ export function parsePath({ trip }: ValhallaRoute): Path {
   // The last manoeuvre is the arrival.
   const sections = maneuvers.slice(0, -1).map((maneuver) => ({
     startM: vertexDistancesM[maneuver.begin_shape_index] ?? line.lengthM,
-    name: maneuver.street_names?.[0] ?? '',
+    name: maneuver.street_names?.[0],
     travelMode: getTravelMode(maneuver),
     forkSide: FORK_SIDES_BY_MANEUVER_TYPE[maneuver.type],
     roundaboutExitNumber: maneuver.roundabout_exit_count,
@@ -69,6 +71,6 @@ function measureVertices(coords: Coordinate[], line: MeasuredLine): number[] {
 
 function getTravelMode({ type, ferry, travel_mode }: ValhallaManeuver): TravelMode {
   if (ferry) return 'ferry';
-  if (type === STAIRS_MANEUVER_TYPE) return 'stairs';
+  if (type === MANEUVER_TYPE.stairs) return 'stairs';
   return travel_mode === 'pedestrian' ? 'dismount' : 'ride';
 }

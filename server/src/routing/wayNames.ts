@@ -4,9 +4,8 @@ export const GENERIC_NAMES = {
   path: 'the path',
   track: 'the track',
   serviceRoad: 'the service road',
-  road: 'the road',
 };
 
-export function isGenericName(name: string): boolean {
-  return Object.values(GENERIC_NAMES).includes(name);
+export function isProperName(name: string | undefined): boolean {
+  return name !== undefined && !Object.values(GENERIC_NAMES).includes(name);
 }

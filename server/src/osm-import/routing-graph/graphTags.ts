@@ -1,89 +1,88 @@
-import { computeLaneShare, measureLine, convertToPosition, type LaneIndex } from '@pedalane/core';
+import {
+  computeLaneShare,
+  interpolatePosition,
+  measureLine,
+  type LaneIndex,
+  type MeasuredLine,
+} from '@pedalane/core';
 
 import { COST_CLASS_TAGS, type CostClass } from '../../routing/costModel';
 import { findDrivingSide } from '../../routing/drivingSide';
 import { GENERIC_NAMES } from '../../routing/wayNames';
 import type { OsmTags } from '../types';
-import { getTravelDirection, getTravelMode, isBlockedNode, isRoundabout } from './bicycleAccess';
+import { getTravelDirection, getTravelMode, isBlockedNode } from './bicycleAccess';
 import type { GraphWay } from './graphWays';
+import { isMainRoad, isPath, isRoundabout } from './highwayTypes';
+import type { WaySurroundings } from './waySurroundings';
 
 /** A tag whose value is undefined is omitted. */
 export type GraphTags = Partial<OsmTags>;
 
-export interface WaySurroundings {
-  laneIndex: LaneIndex;
-  adjacentStreetNames: Map<number, string>;
-}
-
 const ONEWAY_VALUES = { forward: 'yes', backward: '-1', both: undefined };
-const MAIN_ROAD_PATTERN = /^(motorway|trunk|primary)/;
 const ROUGH_SURFACE_PATTERN = /cobblestone|^(gravel|pebblestone|unpaved|grass_paver)$/;
 const LOOSE_SURFACE_PATTERN = /^(dirt|earth|ground|grass|mud|sand|rock|woodchips)$/;
-const GENERIC_NAMES_BY_HIGHWAY = new Map([
-  ['cycleway', GENERIC_NAMES.cyclePath],
-  ['track', GENERIC_NAMES.track],
-  ['service', GENERIC_NAMES.serviceRoad],
-]);
-const PATH_HIGHWAYS = ['cycleway', 'path', 'footway', 'pedestrian', 'bridleway'];
+const MIN_BESIDE_LANE_PERCENT = 85;
+const MIN_PARTLY_BESIDE_LANE_PERCENT = 40;
+/** A shorter way stays nameless, so that a step onto it names the street to which it leads. */
+const MIN_GENERIC_NAME_LENGTH_M = 40;
 
 /** Returns the tags from which Valhalla builds `way`, or undefined if it is closed to bicycles. */
 export function createWayTags(way: GraphWay, surroundings: WaySurroundings): GraphTags | undefined {
   const { tags } = way;
   const travelMode = getTravelMode(tags);
-  const direction = travelMode && getTravelDirection(tags);
-  if (!travelMode || !direction) return undefined;
+  if (!travelMode) return undefined;
+  const direction = getTravelDirection(tags);
+  const line = measureLine(way.coords);
+  if (!direction || line.lengthM === 0) return undefined;
 
   const oneway = ONEWAY_VALUES[direction];
-  const name = getOwnName(tags) ?? surroundings.adjacentStreetNames.get(way.id) ?? describeWay(way);
+  const name = chooseName(way, line, surroundings);
   switch (travelMode) {
     case 'ferry':
-      return { route: 'ferry', name: getOwnName(tags), duration: tags.duration, oneway };
+      return { route: 'ferry', name, duration: tags.duration, oneway };
     case 'stairs':
       return { highway: 'steps', bicycle: 'yes' };
     case 'dismount':
       return { ...COST_CLASS_TAGS.dismount, name };
     case 'ride':
       return {
-        ...COST_CLASS_TAGS[classifyCost(way, surroundings.laneIndex)],
         name,
         oneway,
         surface: classifySurface(way),
         junction: isRoundabout(tags) && direction === 'forward' ? 'roundabout' : undefined,
-        driving_side: way.coords[0] && findDrivingSide(convertToPosition(way.coords[0])),
+        driving_side: findDrivingSide(interpolatePosition(line, 0)),
+        ...COST_CLASS_TAGS[classifyCost(way, line, surroundings.laneIndex)],
       };
   }
 }
 
 export function createNodeTags(tags: OsmTags): GraphTags {
-  if (isBlockedNode(tags)) return { barrier: 'gate', access: 'no' };
-  const hasSignal = tags.highway === 'traffic_signals' || tags.crossing === 'traffic_signals';
-  return hasSignal ? { highway: 'traffic_signals' } : {};
+  return isBlockedNode(tags) ? { barrier: 'gate', access: 'no' } : {};
 }
 
-export function isUnnamedPath(tags: OsmTags): boolean {
-  return isPath(tags) && getOwnName(tags) === undefined && getTravelMode(tags) === 'ride';
-}
-
-function isPath({ highway = '' }: OsmTags): boolean {
-  return PATH_HIGHWAYS.includes(highway);
-}
-
-function getOwnName(tags: OsmTags): string | undefined {
-  const names = tags.name ?? (isPath(tags) ? undefined : tags.ref);
-  return names?.split(';')[0];
-}
-
-function describeWay({ tags, laneKind }: GraphWay): string {
+function chooseName(
+  { id, tags, laneKind }: GraphWay,
+  { lengthM }: MeasuredLine,
+  { adjacentStreetNames }: WaySurroundings,
+): string | undefined {
+  const name = tags.name ?? (isPath(tags) ? adjacentStreetNames.get(id) : tags.ref);
+  if (name || lengthM < MIN_GENERIC_NAME_LENGTH_M) return name;
   if (isPath(tags)) return laneKind === 'path' ? GENERIC_NAMES.cyclePath : GENERIC_NAMES.path;
-  return GENERIC_NAMES_BY_HIGHWAY.get(tags.highway ?? '') ?? GENERIC_NAMES.road;
+  if (tags.highway === 'service') return GENERIC_NAMES.serviceRoad;
+  return tags.highway === 'track' ? GENERIC_NAMES.track : undefined;
 }
 
-function classifyCost(way: GraphWay, laneIndex: LaneIndex): CostClass {
-  if (way.laneKind) return 'lane';
-  const { percent } = computeLaneShare(measureLine(way.coords), laneIndex);
-  if (percent >= 85) return 'besideLane';
-  if (percent >= 40) return 'partlyBesideLane';
-  return MAIN_ROAD_PATTERN.test(way.tags.highway ?? '') ? 'mainRoad' : 'noLane';
+function classifyCost(
+  { tags, laneKind }: GraphWay,
+  line: MeasuredLine,
+  lanes: LaneIndex,
+): CostClass {
+  if (laneKind) return 'lane';
+  if (isRoundabout(tags)) return 'roundabout';
+  const { percent } = computeLaneShare(line, lanes);
+  if (percent >= MIN_BESIDE_LANE_PERCENT) return 'besideLane';
+  if (percent >= MIN_PARTLY_BESIDE_LANE_PERCENT) return 'partlyBesideLane';
+  return isMainRoad(tags) ? 'mainRoad' : 'noLane';
 }
 
 /** Valhalla rides these three surfaces at 100%, 80% and 60% of the cycling speed. */

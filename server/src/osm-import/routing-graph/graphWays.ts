@@ -15,9 +15,11 @@ export interface GraphWay {
 
 type NodeRun = Pick<GraphWay, 'nodeIds' | 'coords'>;
 
-export async function* streamGraphWays(extract: MergedExtract): AsyncGenerator<GraphWay> {
-  const ways = streamWays(extract, ['w/highway', 'w/route=ferry']);
-  for await (const { id, tags, nodes, laneKind } of ways) {
+export async function* streamGraphWays(
+  extract: MergedExtract,
+  tagFilters: string[],
+): AsyncGenerator<GraphWay> {
+  for await (const { id, tags, nodes, laneKind } of streamWays(extract, tagFilters)) {
     for (const { nodeIds, coords } of splitAtMissingNodes(nodes))
       yield { id, tags, nodeIds, coords, laneKind };
   }

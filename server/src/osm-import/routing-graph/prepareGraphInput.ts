@@ -1,101 +1,67 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-
-import { createLaneIndex, type LaneSegment } from '@pedalane/core';
-
 import { OperatorError } from '../../commands/runCommand';
-import { runOsmium, TEMPORARY_FORMAT } from '../osmium';
-import { createTemporaryPath, selectByTags } from '../selectObjects';
+import { TEMPORARY_FORMAT } from '../osmium';
+import { selectByTags, writeLines, writeOsmiumOutput } from '../selectObjects';
 import { streamFeatures } from '../streamFeatures';
 import type { MergedExtract } from '../types';
-import { findAdjacentStreetNames } from './adjacentStreetNames';
-import {
-  createNodeTags,
-  createWayTags,
-  isUnnamedPath,
-  type GraphTags,
-  type WaySurroundings,
-} from './graphTags';
-import { streamGraphWays, type GraphWay } from './graphWays';
+import { createNodeTags, createWayTags, type GraphTags } from './graphTags';
+import { streamGraphWays } from './graphWays';
+import { readSurroundings } from './waySurroundings';
 
-/** Selects every node with a tag by which Valhalla would restrict or delay a bicycle. */
-const REWRITTEN_NODE_FILTER = 'n/barrier,highway,crossing,access,vehicle,bicycle';
+/** Selects the nodes with a tag by which Valhalla would stop a bicycle. */
+const ACCESS_NODE_FILTER = 'n/barrier,access,vehicle,bicycle';
 
 /**
  * Writes the copy of `extract` that Valhalla reads, and returns its path. The copy holds the ways
  * that a cyclist may use, with rewritten tags, and the turn restrictions.
  */
 export async function prepareGraphInput(extract: MergedExtract): Promise<string> {
-  const rewrittenPath = createTemporaryPath(extract, 'opl');
-  await pipeline(async function* () {
-    yield* formatNodes(extract);
-    yield* formatWays(extract, await readSurroundings(extract));
-  }, createWriteStream(rewrittenPath));
+  const runStep = (...args: string[]): Promise<string> =>
+    writeOsmiumOutput(extract, args, TEMPORARY_FORMAT);
 
-  const nodesPath = await transform(extract, ['cat', extract.path, '--object-type', 'node']);
-  const otherNodesPath = await transform(extract, [
-    ...['tags-filter', '--omit-referenced', '--invert-match'],
-    ...[nodesPath, REWRITTEN_NODE_FILTER],
-  ]);
+  const nodesPath = await runStep(
+    'apply-changes',
+    await runStep('cat', extract.path, '--object-type', 'node'),
+    await writeLines(extract, 'opl', formatAccessNodes(extract)),
+  );
+  const waysPath = await writeLines(extract, 'opl', formatWays(extract));
   const restrictionsPath = await selectByTags(extract, ['r/type=restriction']);
-  const inputPaths = [otherNodesPath, rewrittenPath, restrictionsPath];
-  const mergedPath = await transform(extract, ['merge', ...inputPaths]);
   // Valhalla rejects the negative ids that an editor gives to new objects.
-  return transform(extract, ['renumber', mergedPath]);
+  return runStep('renumber', await runStep('cat', nodesPath, waysPath, restrictionsPath));
 }
 
-async function transform(extract: MergedExtract, osmiumArgs: string[]): Promise<string> {
-  const outputPath = createTemporaryPath(extract, 'osm.pbf');
-  await runOsmium([...osmiumArgs, '-f', TEMPORARY_FORMAT, '-o', outputPath], extract.signal);
-  return outputPath;
-}
-
-async function readSurroundings(extract: MergedExtract): Promise<WaySurroundings> {
-  const lanes: Pick<LaneSegment, 'kind' | 'coords'>[] = [];
-  const unnamedPaths: Pick<GraphWay, 'id' | 'coords'>[] = [];
-  for await (const { id, tags, coords, laneKind } of streamGraphWays(extract)) {
-    if (laneKind) lanes.push({ kind: laneKind, coords });
-    if (isUnnamedPath(tags)) unnamedPaths.push({ id, coords });
-  }
-  return {
-    laneIndex: createLaneIndex(lanes),
-    adjacentStreetNames: await findAdjacentStreetNames(unnamedPaths, streamGraphWays(extract)),
-  };
-}
-
-async function* formatNodes(extract: MergedExtract): AsyncGenerator<string> {
-  for await (const { osmId, tags, geometry } of streamFeatures(extract, [REWRITTEN_NODE_FILTER])) {
+async function* formatAccessNodes(extract: MergedExtract): AsyncGenerator<string> {
+  for await (const { osmId, tags, geometry } of streamFeatures(extract, [ACCESS_NODE_FILTER])) {
     if (geometry.type !== 'Point') continue;
     const [lng, lat] = geometry.coordinates;
-    yield `${osmId} T${formatTags(createNodeTags(tags))} x${lng} y${lat}\n`;
+    // Version 1 replaces the extract's copy, which has version 0.
+    yield `${osmId} v1 T${formatTags(createNodeTags(tags))} x${lng} y${lat}`;
   }
 }
 
-async function* formatWays(
-  extract: MergedExtract,
-  surroundings: WaySurroundings,
-): AsyncGenerator<string> {
+async function* formatWays(extract: MergedExtract): AsyncGenerator<string> {
+  const surroundings = await readSurroundings(extract);
   // The later parts of a split way need ids of their own, and ids must ascend.
   const laterParts: string[] = [];
   let lastId: number | undefined;
-  for await (const way of streamGraphWays(extract)) {
+  for await (const way of streamGraphWays(extract, ['w/highway', 'w/route=ferry'])) {
     const tags = createWayTags(way, surroundings);
     if (!tags) continue;
     const fields = `T${formatTags(tags)} Nn${way.nodeIds.join(',n')}`;
     if (way.id === lastId) laterParts.push(fields);
-    else yield `w${way.id} ${fields}\n`;
+    else yield `w${way.id} ${fields}`;
     lastId = way.id;
   }
   if (lastId === undefined)
     throw new OperatorError('The extract has no way that is open to bicycles.');
   const firstFreeId = Math.max(lastId, 0) + 1;
-  yield* laterParts.map((fields, index) => `w${firstFreeId + index} ${fields}\n`);
+  yield* laterParts.map((fields, index) => `w${firstFreeId + index} ${fields}`);
 }
 
 function formatTags(tags: GraphTags): string {
-  return Object.entries(tags)
-    .flatMap(([key, value]) => (value === undefined ? [] : `${key}=${escapeOplText(value)}`))
-    .join();
+  const pairs: string[] = [];
+  for (const [key, value] of Object.entries(tags))
+    if (value !== undefined) pairs.push(`${key}=${escapeOplText(value)}`);
+  return pairs.join();
 }
 
 function escapeOplText(text: string): string {

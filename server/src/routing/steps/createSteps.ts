@@ -6,11 +6,11 @@ import { computeCourseDeg, findManeuvers } from './maneuvers';
 
 export function createSteps(path: Path): RouteStep[] {
   const { line, sections } = path;
-  const [firstSection] = sections;
-  if (!firstSection) throw new RangeError('path.sections is empty');
+  const maneuvers = findManeuvers(path);
+  const departureCourseDeg = computeCourseDeg(line, 0, maneuvers[0]?.startM);
   return [
-    createStep(line, 0, describeDeparture(firstSection, computeCourseDeg(line, 0))),
-    ...findManeuvers(path).map((maneuver) => {
+    createStep(line, 0, describeDeparture(sections[0]?.name, departureCourseDeg)),
+    ...maneuvers.map((maneuver) => {
       const position = interpolatePosition(line, maneuver.startM);
       return createStep(line, maneuver.startM, describeManeuver(maneuver, position));
     }),
@@ -18,10 +18,11 @@ export function createSteps(path: Path): RouteStep[] {
   ];
 }
 
-function createStep(line: MeasuredLine, distanceM: number, instruction: Instruction): RouteStep {
-  return {
-    ...instruction,
-    ...interpolatePosition(line, distanceM),
-    startDistanceM: Math.round(distanceM),
-  };
+function createStep(
+  line: MeasuredLine,
+  distanceM: number,
+  { text, maneuverType }: Instruction,
+): RouteStep {
+  const { lat, lng } = interpolatePosition(line, distanceM);
+  return { text, maneuverType, lat, lng, startDistanceM: Math.round(distanceM) };
 }

@@ -3,14 +3,20 @@ import upperFirst from 'lodash/upperFirst.js';
 
 import { findDrivingSide } from '../drivingSide';
 import type { PathSection } from '../types';
-import { isGenericName } from '../wayNames';
+import { isProperName } from '../wayNames';
 import { MIN_TURN_ANGLE_DEG, type Maneuver } from './maneuvers';
 
 export type Instruction = Pick<RouteStep, 'text' | 'maneuverType'>;
 
 const COMPASS_DIRECTIONS = [
-  ...['north', 'northeast', 'east', 'southeast'],
-  ...['south', 'southwest', 'west', 'northwest'],
+  'north',
+  'northeast',
+  'east',
+  'southeast',
+  'south',
+  'southwest',
+  'west',
+  'northwest',
 ];
 const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
 const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
@@ -27,35 +33,30 @@ const TURN_PHRASES = {
 
 export const ARRIVAL: Instruction = { text: 'Arrive at your destination', maneuverType: 'arrive' };
 
-export function describeDeparture(
-  { name, travelMode }: PathSection,
-  bearingDeg: number,
-): Instruction {
-  const direction = COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
-  const texts = {
-    ride: `Head ${direction} on ${name}`,
-    dismount: `Walk your bike ${direction} along ${name}`,
-    stairs: 'Take the stairs',
-    ferry: 'Take the ferry',
-  };
-  return { text: texts[travelMode], maneuverType: 'depart' };
+export function describeDeparture(name: string | undefined, courseDeg: number): Instruction {
+  const direction = COMPASS_DIRECTIONS[Math.round(courseDeg / 45) % COMPASS_DIRECTIONS.length];
+  return { text: appendName(`Head ${direction}`, 'on', name), maneuverType: 'depart' };
 }
 
 export function describeManeuver(maneuver: Maneuver, position: Position): Instruction {
   const { from, to, roundaboutExitNumber } = maneuver;
-  if (roundaboutExitNumber) {
-    const isClockwise = findDrivingSide(position) === 'left';
-    return {
-      text: `At the roundabout, take the ${formatOrdinal(roundaboutExitNumber)} exit onto ${to.name}`,
-      maneuverType: isClockwise ? 'roundaboutClockwise' : 'roundaboutCounterclockwise',
-    };
-  }
+  if (roundaboutExitNumber) return describeRoundabout(roundaboutExitNumber, to, position);
 
   const turn = describeTurn(maneuver);
   if (from.travelMode !== to.travelMode) return describeModeChange(to, turn);
-  const isSameStreet =
-    from.name === to.name && !isGenericName(to.name) && turn.maneuverType !== 'straight';
-  return { ...turn, text: `${turn.text} ${isSameStreet ? 'to stay on' : 'onto'} ${to.name}` };
+  if (from.name !== to.name || turn.maneuverType === 'straight')
+    return { ...turn, text: appendName(turn.text, 'onto', to.name) };
+  return isProperName(to.name) ? { ...turn, text: `${turn.text} to stay on ${to.name}` } : turn;
+}
+
+function describeRoundabout(exitNumber: number, to: PathSection, position: Position): Instruction {
+  const exitText = `At the roundabout, take the ${formatOrdinal(exitNumber)} exit`;
+  const endsOnRoundabout = to.roundaboutExitNumber !== undefined;
+  const isClockwise = findDrivingSide(position) === 'left';
+  return {
+    text: endsOnRoundabout ? 'Enter the roundabout' : appendName(exitText, 'onto', to.name),
+    maneuverType: isClockwise ? 'roundaboutClockwise' : 'roundaboutCounterclockwise',
+  };
 }
 
 function describeModeChange({ name, travelMode }: PathSection, turn: Instruction): Instruction {
@@ -67,14 +68,18 @@ function describeModeChange({ name, travelMode }: PathSection, turn: Instruction
     case 'stairs':
       return { text: prefixTurn('take the stairs'), maneuverType: 'stairs' };
     case 'dismount':
-      return { ...turn, text: prefixTurn(`walk your bike along ${name}`) };
+      return { ...turn, text: prefixTurn(appendName('walk your bike', 'along', name)) };
     case 'ride':
-      return { ...turn, text: prefixTurn(`ride on along ${name}`) };
+      return { ...turn, text: prefixTurn(appendName('ride on', 'along', name)) };
   }
 }
 
-function describeTurn({ turnAngleDeg, to: { forkSide } }: Maneuver): Instruction {
+function describeTurn({ turnAngleDeg, forkSide, offsetSide }: Maneuver): Instruction {
   const maneuverType = classifyTurn(turnAngleDeg);
+  if (maneuverType === 'straight' && offsetSide) {
+    const text = offsetSide === 'left' ? 'Turn left, then right' : 'Turn right, then left';
+    return { text, maneuverType: offsetSide };
+  }
   if (maneuverType === 'straight' && forkSide) {
     return {
       text: `Keep ${forkSide}`,
@@ -92,6 +97,10 @@ function classifyTurn(turnAngleDeg: number): keyof typeof TURN_PHRASES {
   if (magnitudeDeg < 130) return isLeft ? 'left' : 'right';
   if (magnitudeDeg < 165) return isLeft ? 'sharpLeft' : 'sharpRight';
   return 'uTurn';
+}
+
+function appendName(text: string, preposition: string, name: string | undefined): string {
+  return name ? `${text} ${preposition} ${name}` : text;
 }
 
 function formatOrdinal(value: number): string {

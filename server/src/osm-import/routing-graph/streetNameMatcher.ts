@@ -6,6 +6,7 @@ import {
   interpolatePosition,
   measureLine,
   METERS_PER_LAT_DEGREE,
+  type Coordinate,
   type LineEdge,
   type Position,
 } from '@pedalane/core';
@@ -13,7 +14,6 @@ import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 import groupBy from 'lodash/groupBy.js';
 
-import { isStreet } from './bicycleAccess';
 import type { GraphWay } from './graphWays';
 
 const MAX_STREET_DISTANCE_M = 25;
@@ -29,31 +29,25 @@ interface Sample {
   streetDistanceM: number;
 }
 
-/** Maps the id of each of `unnamedWays` that mostly runs beside one street to that street's name. */
-export async function findAdjacentStreetNames(
-  unnamedWays: Pick<GraphWay, 'id' | 'coords'>[],
-  allWays: AsyncIterable<GraphWay>,
-): Promise<Map<number, string>> {
-  const samples = unnamedWays.flatMap(createSamples);
-  // Flatbush rejects an item count of 0.
-  if (samples.length === 0) return new Map();
-  const sampleIndex = indexSamples(samples);
+interface StreetNameMatcher {
+  addStreet: (name: string, coords: Coordinate[]) => void;
+  /** Maps the id of each unnamed way that mostly runs beside one street to that street's name. */
+  getNames: () => Map<number, string>;
+}
 
-  for await (const { tags, coords } of allWays) {
-    if (!tags.name || !isStreet(tags) || tags.tunnel === 'yes') continue;
-    for (const edge of measureLine(coords).edges) {
-      const { start, end } = edge;
-      const indexes = sampleIndex.search(
-        Math.min(start.lng, end.lng),
-        Math.min(start.lat, end.lat),
-        Math.max(start.lng, end.lng),
-        Math.max(start.lat, end.lat),
-      );
-      for (const sample of indexes.flatMap((index) => samples[index] ?? []))
-        updateSample(sample, edge, tags.name);
-    }
-  }
-  return findMajorityNames(samples);
+/** Indexes `unnamedWays`, which are few, so that the many streets can be streamed past them. */
+export function createStreetNameMatcher(
+  unnamedWays: Pick<GraphWay, 'id' | 'coords'>[],
+): StreetNameMatcher {
+  const samples = unnamedWays.flatMap(createSamples);
+  const findSamplesNear = indexSamples(samples);
+  return {
+    addStreet(name, coords) {
+      for (const edge of measureLine(coords).edges)
+        for (const sample of findSamplesNear(edge)) updateSample(sample, edge, name);
+    },
+    getNames: () => findMajorityNames(samples),
+  };
 }
 
 function createSamples({ id, coords }: Pick<GraphWay, 'id' | 'coords'>): Sample[] {
@@ -70,7 +64,9 @@ function createSamples({ id, coords }: Pick<GraphWay, 'id' | 'coords'>): Sample[
   });
 }
 
-function indexSamples(samples: Sample[]): Flatbush {
+function indexSamples(samples: Sample[]): (edge: LineEdge) => Sample[] {
+  // Flatbush rejects an item count of 0.
+  if (samples.length === 0) return () => [];
   const index = new Flatbush(samples.length);
   const latMargin = MAX_STREET_DISTANCE_M / METERS_PER_LAT_DEGREE;
   for (const { position } of samples) {
@@ -79,7 +75,16 @@ function indexSamples(samples: Sample[]): Flatbush {
     index.add(lng - lngMargin, lat - latMargin, lng + lngMargin, lat + latMargin);
   }
   index.finish();
-  return index;
+
+  return ({ start, end }) =>
+    index
+      .search(
+        Math.min(start.lng, end.lng),
+        Math.min(start.lat, end.lat),
+        Math.max(start.lng, end.lng),
+        Math.max(start.lat, end.lat),
+      )
+      .flatMap((sampleIndex) => samples[sampleIndex] ?? []);
 }
 
 function updateSample(sample: Sample, { start, end }: LineEdge, streetName: string): void {
