@@ -5,14 +5,17 @@ import { resolvePathArgument } from '@pedalane/server/commands/parseArguments';
 import { OperatorError, runCommand } from '@pedalane/server/commands/runCommand';
 
 import { checkRecording } from '../replay/checkRecording';
-import { readFixes } from '../replay/readReplayInput';
+import { readFixes } from '../replay/readFixes';
 
 await runCommand(async () => {
   const [directoryArgument, ...extraArguments] = process.argv.slice(2);
   if (!directoryArgument || extraArguments.length > 0)
     throw new OperatorError('Usage: npm run replay:check -- DIRECTORY');
   const directory = resolvePathArgument(directoryArgument);
-  const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.jsonl'));
+  const allNames = await readdir(directory).catch((error: Error) => {
+    throw new OperatorError(`Cannot read ${directory}: ${error.message}`);
+  });
+  const fileNames = allNames.filter((name) => name.endsWith('.jsonl'));
   if (fileNames.length === 0) throw new OperatorError(`${directory} holds no .jsonl recording`);
 
   for (const fileName of fileNames) {

@@ -4,7 +4,8 @@ import { OperatorError, runCommand } from '@pedalane/server/commands/runCommand'
 import { getRemainingDistanceM, getStepIndex } from '@/lib/ride/selectors';
 import { replayFixes, startRide } from '@/test/rideSimulation';
 
-import { readFixes, readRouteOption } from '../replay/readReplayInput';
+import { readFixes } from '../replay/readFixes';
+import { readRouteOption } from '../replay/readRouteOption';
 
 await runCommand(async () => {
   const [routePath, fixesPath, ...extraArguments] = process.argv.slice(2);

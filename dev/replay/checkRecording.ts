@@ -2,7 +2,6 @@ import {
   computeMetersPerLngDegree,
   convertToCoordinate,
   encodePolyline,
-  measureLine,
   METERS_PER_LAT_DEGREE,
   type RouteOption,
 } from '@pedalane/core';
@@ -10,6 +9,8 @@ import simplify from 'simplify-js';
 
 import type { PositionFix } from '@/lib/device/location';
 import { replayFixes, startRide } from '@/test/rideSimulation';
+
+import { createReplayOption } from './readRouteOption';
 
 /** About the distance between a recorded track and the centre line of its street. */
 const SIMPLIFY_TOLERANCE_M = 10;
@@ -39,12 +40,5 @@ function convertTrackToRoute(fixes: PositionFix[]): RouteOption {
   const coords = (simplify(points, SIMPLIFY_TOLERANCE_M, true) as typeof points).map(
     convertToCoordinate,
   );
-  return {
-    polyline: encodePolyline(coords),
-    distanceM: Math.round(measureLine(coords).lengthM),
-    durationS: 0,
-    steps: [],
-    routingProfile: 'balanced',
-    routeWarnings: [],
-  };
+  return createReplayOption(encodePolyline(coords), []);
 }

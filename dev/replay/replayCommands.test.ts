@@ -6,7 +6,8 @@ import { encodePolyline } from '@pedalane/core';
 import { execa } from 'execa';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
-import { readFixes, readRouteOption } from './readReplayInput';
+import { readFixes } from './readFixes';
+import { readRouteOption } from './readRouteOption';
 
 const option = {
   distanceM: 1112,
@@ -86,10 +87,36 @@ describe('readFixes', () => {
     ]);
   });
 
+  it.each([
+    ['a JSON array', '[\n  {"lat": 50, "lng": -8.5, "timestampMs": 0}\n]'],
+    ['numbers in quotes', '{"lat":"50","lng":"-8.5","timestampMs":"0"}'],
+  ])('reads %s', async (_name, text) => {
+    expect(await readFixes(await writeInput('fixes', text))).toMatchObject([
+      { lat: 50, lng: -8.5, timestampMs: 0 },
+    ]);
+  });
+
+  it('rejects an empty file', async () => {
+    await expect(readFixes(await writeInput('fixes', '\n'))).rejects.toThrow('holds no fix');
+  });
+
   it('reads a missing or negative measurement as null', async () => {
     const filePath = await writeInput('fixes', '{"lat":50,"lng":8,"timestampMs":0,"speedMps":-1}');
 
     expect(await readFixes(filePath)).toMatchObject([{ accuracyM: null, speedMps: null }]);
+  });
+
+  it.each([
+    [0, null],
+    [4, 0],
+  ])('with a top speed of %d, reads a speed of 0 as %s', async (topSpeedMps, expectedSpeedMps) => {
+    const text = [0, topSpeedMps]
+      .map((speedMps, timestampMs) => JSON.stringify({ lat: 50, lng: 8, timestampMs, speedMps }))
+      .join('\n');
+
+    const [fix] = await readFixes(await writeInput('fixes', text));
+
+    expect(fix.speedMps).toBe(expectedSpeedMps);
   });
 
   it.each([
@@ -104,10 +131,25 @@ describe('readFixes', () => {
 });
 
 describe('readRouteOption', () => {
+  it('locates steps that have only a position, also where the route passes them twice', async () => {
+    const coords = [
+      [50, 8],
+      [50.01, 8],
+      [50, 8],
+    ];
+    const steps = coords.map(([lat, lng]) => ({ text: 'Step', lat, lng }));
+    const text = JSON.stringify({ polyline: encodePolyline(coords), steps });
+
+    const route = await readRouteOption(await writeInput('route', text));
+
+    expect(route.steps.map((step) => Math.round(step.startDistanceM))).toEqual([0, 1112, 2224]);
+  });
+
   it.each([
     ['polyline', { polyline: encodePolyline([[50, 8]]) }],
     ['polyline', { polyline: '50.0,8.0 50.01,8.0' }],
     ['steps', { steps: option.steps.toReversed() }],
+    ['options', { options: [option] }],
   ])('names an invalid %s', async (field, overrides) => {
     const filePath = await writeInput('route', JSON.stringify({ ...option, ...overrides }));
 
