@@ -127,18 +127,19 @@ async function openSettings(): Promise<void> {
   return Linking.openSettings();
 }
 
-/** For an unknown value iOS reports -1, and Android 0. */
 function convertToFix({ coords, timestamp }: Location.LocationObject): PositionFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     timestampMs: timestamp,
-    accuracyM: keepIfPositive(coords.accuracy),
-    headingDeg: keepIfPositive(coords.heading),
-    speedMps: keepIfPositive(coords.speed),
+    accuracyM: convertMeasurement(coords.accuracy),
+    headingDeg: convertMeasurement(coords.heading),
+    speedMps: convertMeasurement(coords.speed),
   };
 }
 
-function keepIfPositive(value: number | null): number | null {
-  return value !== null && value > 0 ? value : null;
+/** For an unknown value iOS reports a negative number, and Android 0. */
+function convertMeasurement(value: number | null): number | null {
+  if (value === null || value < 0) return null;
+  return value === 0 && Platform.OS === 'android' ? null : value;
 }

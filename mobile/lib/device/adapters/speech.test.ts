@@ -1,9 +1,12 @@
+import { renderHook } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import { deviceSpeech } from './speech';
+import { deviceSpeech, useSpeechEngineRecovery } from './speech';
 
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   setIsAudioActiveAsync: jest.fn().mockResolvedValue(),
@@ -69,4 +72,13 @@ it('keeps the audio session when an utterance ends after the next has started', 
   Speech.speak.mock.calls[0][1].onDone();
 
   expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+});
+
+it('reloads the app only when its root mounts a second time', () => {
+  renderHook(useSpeechEngineRecovery).unmount();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  renderHook(useSpeechEngineRecovery);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

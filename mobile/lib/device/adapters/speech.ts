@@ -1,6 +1,8 @@
+import { reloadAppAsync } from 'expo';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import noop from 'lodash/noop';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import type { SpeechService } from '@/lib/device/services';
@@ -11,11 +13,24 @@ const hasAudioSession = Platform.OS === 'ios';
 
 /** Increases with each call, so that an utterance can tell that it was replaced or stopped. */
 let latestCallId = 0;
+let hasRootMounted = false;
 
 export const deviceSpeech: SpeechService = {
   speakText: (text) => void speakText(text),
   stopSpeaking: () => void stopSpeaking(),
 };
+
+/**
+ * Call it in the root component, which mounts a second time only when Android has destroyed the
+ * activity and kept the process. expo-speech then has shut its engine down, and only a reload
+ * creates another.
+ */
+export function useSpeechEngineRecovery(): void {
+  useEffect(() => {
+    if (hasRootMounted) void reloadAppAsync('The text-to-speech engine was shut down');
+    hasRootMounted = true;
+  }, []);
+}
 
 async function speakText(text: string): Promise<void> {
   const callId = ++latestCallId;
