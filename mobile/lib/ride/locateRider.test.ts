@@ -1,10 +1,9 @@
 import times from 'lodash/times';
 
-import { createRouteOption, getPositionAt } from '@/test/routeFixtures';
-import { straightOption, TestRide } from '@/test/testRide';
+import { createRouteOption } from '@/test/routeFixtures';
+import { TestRide } from '@/test/testRide';
 
-import { createRideState } from './rideState';
-import { getDestinationGapM, getDistanceToStartM, getRemainingDistanceM } from './selectors';
+import { getDistanceToStartM } from './selectors';
 
 describe('off route', () => {
   it('warns at the first fix more than 50 m from the route', () => {
@@ -105,79 +104,20 @@ describe('accuracy', () => {
     expect(ride.state.progress.distanceM).toBeCloseTo(435, 0);
   });
 
+  it('does not advance to a later leg while an inaccurate fix also fits the current one', () => {
+    // prettier-ignore
+    const ride = new TestRide(createRouteOption([[0, 0], [0, 300], [80, 300], [80, 0]]));
+
+    ride.rider.rideTo([0, 200]).skipFixes(30).standAt([80, 200], { accuracyM: 100 });
+
+    expect(ride.state.progress.distanceM).toBeCloseTo(200, 0);
+  });
+
   it('does not advance to an inaccurate fix that is out of reach', () => {
     const ride = new TestRide();
 
     ride.rider.rideTo([0, 100]).standAt([0, 900], { accuracyM: 65 });
 
     expect(ride.state.progress.distanceM).toBeCloseTo(100, 0);
-  });
-});
-
-describe('arrival', () => {
-  it('emits one arrival, and nothing for the fixes after it', () => {
-    const ride = new TestRide();
-
-    ride.rider.rideTo([0, 2200]);
-
-    const lastEvents = ride.updates.slice(380).flatMap(({ events }) => events);
-    expect(lastEvents).toEqual([{ type: 'arrived' }]);
-  });
-
-  it('leaves no remaining distance', () => {
-    const ride = new TestRide();
-
-    ride.rider.rideTo([0, 1985]);
-
-    expect(getRemainingDistanceM(ride.state)).toBe(0);
-  });
-
-  it('arrives at the end of the route by another way', () => {
-    const ride = new TestRide();
-
-    ride.rider.rideTo([300, 100]).rideTo([300, 2000]).rideTo([0, 2000]);
-
-    expect(ride.state.hasArrived).toBe(true);
-  });
-
-  it('does not arrive where the route passes its end early', () => {
-    const ride = new TestRide(
-      createRouteOption([
-        [0, 0],
-        [0, 600],
-        [200, 600],
-        [5, 300],
-      ]),
-    );
-
-    ride.rider.rideTo([5, 300]).standAt([5, 300]).rideTo([0, 500]);
-
-    expect(ride.state.hasArrived).toBe(false);
-  });
-});
-
-describe('a route that stops 120 m short of the destination', () => {
-  function createShortRide() {
-    const ride = new TestRide();
-    const destination = { ...getPositionAt([120, 2000]), label: 'Boathouse' };
-    ride.state = createRideState({ option: straightOption, destination });
-    return ride;
-  }
-
-  it('gives the distance left at its end', () => {
-    const ride = createShortRide();
-
-    ride.rider.rideTo([0, 2000]);
-
-    expect(getDestinationGapM(ride.state)).toBeCloseTo(120, 0);
-  });
-
-  it('arrives with no distance left when the rider reaches the destination itself', () => {
-    const ride = createShortRide();
-
-    ride.rider.rideTo([0, 1800]).rideTo([120, 2000]);
-
-    expect(ride.state.hasArrived).toBe(true);
-    expect(getDestinationGapM(ride.state)).toBeNull();
   });
 });

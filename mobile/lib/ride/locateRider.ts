@@ -2,6 +2,7 @@ import { computeDistanceM } from '@pedalane/core';
 
 import type { PositionFix } from '@/lib/device/location';
 
+import { finishRide, isArriving } from './arrival';
 import { computeDistanceToLineM, findProjections, type Projection } from './lineIndex';
 import type { Motion } from './motion';
 import { computeFreePose, snapPose } from './pose';
@@ -13,8 +14,9 @@ import { isUsableFix } from './selectors';
 
 const OFF_ROUTE_DISTANCE_M = 50;
 const REJOIN_DISTANCE_M = 35;
-const ARRIVAL_DISTANCE_M = 20;
 const SNAP_DISTANCE_M = 20;
+/** A less accurate fix comes from a mobile network's mast, and says nothing about the progress. */
+const MAX_PROGRESS_ACCURACY_M = 200;
 const MAX_SPEED_MPS = 15;
 
 /** Decides where `fix` puts the rider: on the route, off it, or at its end. */
@@ -25,24 +27,30 @@ export function locateRider(previousState: RideState, fix: PositionFix): RideUpd
 
   const radiusM = deviation ? REJOIN_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
   const projections = findProjections(route.lineIndex, fix, radiusM);
-  if (projections.length > 0) return followRoute(state, fix, motion, projections);
+  const update =
+    projections.length > 0
+      ? followRoute(state, fix, motion, projections)
+      : leaveRoute(state, fix, computeDistanceToLineM(route.lineIndex, fix));
+  const previousFix = getPreviousFixOnRoute(state) ?? fix;
+  return isArriving(update.state, previousFix, fix) ? finishRide(state, fix) : update;
+}
 
-  // Where the route stops short of the destination, the rider may take another way to it.
-  const isAtDestination = computeDistanceM(fix, state.destination) <= ARRIVAL_DISTANCE_M;
-  if (isAtDestination && state.matcher.hasLeftStart) return finishRide(state, fix);
-  return leaveRoute(state, fix, computeDistanceToLineM(route.lineIndex, fix));
+/** Returns null unless the rider was on the route at the previous usable fix. */
+function getPreviousFixOnRoute({ deviation, matcher }: RideState): PositionFix | null {
+  return deviation ? null : matcher.fix;
 }
 
 /** Concludes only what holds for every position within the accuracy of `fix`. */
 function applyInaccurateFix(state: RideState, fix: PositionFix): RideUpdate {
-  const { route, progress, matcher, deviation } = state;
+  const { route, progress } = state;
   const accuracyM = fix.accuracyM ?? 0;
   const distanceM = computeDistanceToLineM(route.lineIndex, fix);
   if (distanceM - accuracyM > OFF_ROUTE_DISTANCE_M) return leaveRoute(state, fix, distanceM);
+  if (accuracyM > MAX_PROGRESS_ACCURACY_M || !getPreviousFixOnRoute(state))
+    return { state, events: [] };
 
-  const [earliest] = findProjections(route.lineIndex, fix, OFF_ROUTE_DISTANCE_M);
-  if (!earliest || deviation || !matcher.fix) return { state, events: [] };
-  const minProgressM = earliest.alongM - accuracyM;
+  const [earliest] = findProjections(route.lineIndex, fix, accuracyM + OFF_ROUTE_DISTANCE_M);
+  const minProgressM = (earliest?.alongM ?? 0) - accuracyM;
   const reachM = (MAX_SPEED_MPS * (fix.timestampMs - progress.timestampMs)) / 1000;
   if (minProgressM <= progress.distanceM || minProgressM > progress.estimateM + reachM)
     return { state, events: [] };
@@ -66,10 +74,7 @@ function followRoute(
   const { line } = state.route;
   const matcher = updateMatcher(state.matcher, line, { fix, projections, motion });
   const { alongM: matchM, offsetM } = matcher.match;
-  if (line.lengthM - matchM <= ARRIVAL_DISTANCE_M && offsetM <= REJOIN_DISTANCE_M)
-    return finishRide(state, fix);
-
-  const previousFix = state.deviation ? null : state.matcher.fix;
+  const previousFix = getPreviousFixOnRoute(state);
   const progress = previousFix
     ? updateProgress(state.progress, {
         matchM,
@@ -86,20 +91,13 @@ function followRoute(
     hadWarning && !progress.isWrongWay ? cancelRerouting(state.rerouting) : state.rerouting;
 
   const events: RideEvent[] = [];
+  const isNewRoute = state.matcher.fix === null;
   if (!state.hasJoinedRoute) events.push({ type: 'departed' });
-  else if (state.deviation && state.matcher.fix) events.push({ type: 'backOnRoute' });
+  else if (state.deviation && !isNewRoute) events.push({ type: 'backOnRoute' });
   if (progress.isWrongWay && !state.progress.isWrongWay) events.push({ type: 'wrongWay' });
 
   return {
     state: { ...state, matcher, progress, pose, rerouting, deviation: null, hasJoinedRoute: true },
     events,
-  };
-}
-
-function finishRide(state: RideState, fix: PositionFix): RideUpdate {
-  const progress = createProgress(state.route.line.lengthM, fix.timestampMs);
-  return {
-    state: { ...state, progress, deviation: null, hasArrived: true },
-    events: [{ type: 'arrived' }],
   };
 }

@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import { replayFixes, simulateFixes, startRide } from '@/test/rideSimulation';
 import { doubleTurnOption, TestRide } from '@/test/testRide';
 
 /** Returns the cues after the one that the first fix causes. */
@@ -18,6 +19,18 @@ it.each([3, 5, 8])('cues a turn about 25 s and 6 s before it at %d m/s', (speedM
   const leadTimesS = getCues(ride).map(({ distanceM }) => Math.ceil(distanceM / speedMps));
   expect(leadTimesS).toEqual([25, 6]);
 });
+
+it.each([1, 6, 11, 16, 21])(
+  'with a fix every 5 s from %d m, gives the final cue at least 5 s before the turn',
+  (startM) => {
+    const fixes = simulateFixes(doubleTurnOption, { startM, intervalS: 5, speedMps: 5 });
+
+    const events = replayFixes(startRide(doubleTurnOption), fixes).flatMap(({ events }) => events);
+
+    const { cue } = events.find((event) => event.cue?.stage === 'final');
+    expect(cue.distanceM).toBeGreaterThanOrEqual(25);
+  },
+);
 
 it('cues the first turn with the first fix, however far it is', () => {
   const ride = new TestRide(doubleTurnOption);

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import { findStepIndex } from './rideRoute';
 import type { ManeuverCue, RideState, RideUpdate } from './rideState';
 import { hasWeakSignal } from './selectors';
@@ -10,6 +12,9 @@ const MIN_CUE_INTERVAL_S = 7;
 const MIN_ASSUMED_SPEED_MPS = 2.5;
 /** Nearer than this, the rider may already have passed the turn. */
 const MIN_CUE_DISTANCE_M = 5;
+const NORMAL_FIX_INTERVAL_S = 1;
+/** A longer interval is a gap, which does not predict the time of the next fix. */
+const MAX_FIX_INTERVAL_S = 5;
 
 /** Emits the spoken cue that is due for the next manoeuvre, if there is one. */
 export function announceManeuver(state: RideState): RideUpdate {
@@ -28,10 +33,13 @@ function findDueCue({ route, progress, motion, lastCue }: RideState): ManeuverCu
   if (Math.min(distanceM, step.startDistanceM - progress.matchM) < MIN_CUE_DISTANCE_M) return null;
 
   const speedMps = Math.max(motion?.speedMps ?? 0, MIN_ASSUMED_SPEED_MPS);
-  const cue = { stepIndex, stage: getStage(distanceM / speedMps), distanceM };
+  // Only a fix causes a cue, so sparse fixes must give it early rather than late.
+  const intervalS = clamp(motion?.intervalS ?? 0, NORMAL_FIX_INTERVAL_S, MAX_FIX_INTERVAL_S);
+  const leadS = distanceM / speedMps - (intervalS - NORMAL_FIX_INTERVAL_S);
+  const cue = { stepIndex, stage: getStage(leadS), distanceM };
   // The `arrived` event follows within seconds.
   if (cue.stage === 'final' && step.maneuverType === 'arrive') return null;
-  return !lastCue || isDueAfter(lastCue, cue, speedMps) ? cue : null;
+  return !lastCue || isDueAfter(lastCue, cue, { leadS, speedMps }) ? cue : null;
 }
 
 function getStage(leadS: number): ManeuverCue['stage'] {
@@ -39,16 +47,18 @@ function getStage(leadS: number): ManeuverCue['stage'] {
   return leadS <= ADVANCE_LEAD_S ? 'advance' : 'distant';
 }
 
-function isDueAfter(lastCue: ManeuverCue, cue: ManeuverCue, speedMps: number): boolean {
+function isDueAfter(
+  lastCue: ManeuverCue,
+  cue: ManeuverCue,
+  { leadS, speedMps }: { leadS: number; speedMps: number },
+): boolean {
   const isSameStep = cue.stepIndex === lastCue.stepIndex;
   if (cue.stage === 'distant') return false;
   if (cue.stage === 'final')
     return isSameStep ? lastCue.stage !== 'final' : cue.stepIndex > lastCue.stepIndex;
 
-  const minIntervalM = MIN_CUE_INTERVAL_S * speedMps;
-  if (cue.distanceM - FINAL_LEAD_S * speedMps < minIntervalM) return false;
-  return (
-    !isSameStep ||
-    (lastCue.stage === 'distant' && lastCue.distanceM - cue.distanceM >= minIntervalM)
-  );
+  if (leadS - FINAL_LEAD_S < MIN_CUE_INTERVAL_S) return false;
+  if (!isSameStep) return true;
+  const sinceLastCueS = (lastCue.distanceM - cue.distanceM) / speedMps;
+  return lastCue.stage === 'distant' && sinceLastCueS >= MIN_CUE_INTERVAL_S;
 }

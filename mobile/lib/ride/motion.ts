@@ -14,6 +14,8 @@ interface TimedPosition extends Position {
 
 export interface Motion {
   timestampMs: number;
+  /** The time since the previous usable fix. */
+  intervalS: number;
   speedMps: number;
   /** Meaningful only while `isMoving`. */
   headingDeg: number;
@@ -40,10 +42,13 @@ export function updateMotion(motion: Motion | null, fix: PositionFix): Motion {
   const lagS = (shortAverage.timestampMs - longAverage.timestampMs) / 1000;
   const speedMps =
     fix.speedMps ?? (lagS > 0 ? computeDistanceM(longAverage, shortAverage) / lagS : 0);
+  // A derived speed takes seconds to fall after a stop, where the reported heading is arbitrary.
+  const reportedHeadingDeg = fix.speedMps === null ? null : fix.headingDeg;
   return {
     timestampMs: fix.timestampMs,
+    intervalS: elapsedMs / 1000,
     speedMps,
-    headingDeg: fix.headingDeg ?? computeBearingDeg(longAverage, shortAverage),
+    headingDeg: reportedHeadingDeg ?? computeBearingDeg(longAverage, shortAverage),
     isMoving: speedMps >= (fix.speedMps === null ? MIN_DERIVED_SPEED_MPS : MIN_REPORTED_SPEED_MPS),
     shortAverage,
     longAverage,

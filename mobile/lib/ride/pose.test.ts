@@ -32,6 +32,14 @@ it.each([0, 100])('holds the heading at a standstill %d m from the route', (east
   expect(ride.state.pose.headingDeg).toBe(headingDeg);
 });
 
+it('holds the heading at a stop whose fixes have a heading but no speed', () => {
+  const ride = new TestRide();
+
+  ride.rider.rideTo([200, 0]).standAt([200, 0], { speedMps: null, headingDeg: 200 });
+
+  expect(ride.state.pose.headingDeg).toBeCloseTo(90, 0);
+});
+
 it.each([
   [10, 0],
   [40, 40],

@@ -62,7 +62,11 @@ function filterMatch(progress: Progress, matchM: number, motion: Motion): number
   const elapsedS = (motion.timestampMs - progress.timestampMs) / 1000;
   const reachM = (2 * motion.speedMps + STANDSTILL_DRIFT_MPS) * elapsedS;
   const previousM = motion.isMoving ? progress.matchM : estimateM;
-  return clamp(matchM, Math.min(estimateM, previousM) - reachM, Math.max(estimateM, previousM) + reachM);
+  return clamp(
+    matchM,
+    Math.min(estimateM, previousM) - reachM,
+    Math.max(estimateM, previousM) + reachM,
+  );
 }
 
 function updateDirection(

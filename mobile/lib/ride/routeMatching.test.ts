@@ -71,6 +71,15 @@ it('moves to the return leg when the rider turns round early', () => {
   expect(ride.getEvents('wrongWay')).toEqual([]);
 });
 
+it('stays on its leg while the rider waits before a hairpin and the fixes drift', () => {
+  const ride = new TestRide(createRouteOption(shapes.outAndBack));
+  ride.rider.rideTo([5, 480], { headingDeg: null });
+
+  times(30, () => ride.rider.skipFixes(4).standAt([13, 480]));
+
+  expect(ride.state.progress.distanceM).toBeCloseTo(480, -1);
+});
+
 describe('a 2 km loop whose ends are 10 m apart', () => {
   const option = createRouteOption(shapes.loop);
 

@@ -40,8 +40,8 @@ export interface Matcher {
   /** The latest matched fix, and its match. Before the first fix, `match` is the initial progress. */
   fix: PositionFix | null;
   match: Projection;
-  /** The candidates of the latest fix that showed movement. */
-  evidence: { position: Position; averagePosition: Position; candidates: Candidate[] } | null;
+  /** The latest fix that was not jitter, and its candidates. Path costs continue from these. */
+  lastMove: { position: Position; averagePosition: Position; candidates: Candidate[] } | null;
   hasLeftStart: boolean;
 }
 
@@ -54,7 +54,7 @@ interface Observation {
 
 export function createMatcher(line: MeasuredLine, progressM: number): Matcher {
   const match = { alongM: progressM, offsetM: 0 };
-  return { fix: null, match, evidence: null, hasLeftStart: getZone(line, match) !== 'beginning' };
+  return { fix: null, match, lastMove: null, hasLeftStart: getZone(line, match) !== 'beginning' };
 }
 
 export function updateMatcher(
@@ -62,32 +62,35 @@ export function updateMatcher(
   line: MeasuredLine,
   { fix, projections, motion }: Observation,
 ): Matcher {
-  const { evidence, hasLeftStart } = matcher;
-  const movedM = evidence ? computeDistanceM(evidence.position, fix) : Infinity;
+  const { lastMove, hasLeftStart } = matcher;
+  const movedM = lastMove ? computeDistanceM(lastMove.position, fix) : Infinity;
   const elapsedS = (fix.timestampMs - (matcher.fix ?? fix).timestampMs) / 1000;
   // Weighting by distance keeps the result independent of the rate of the fixes.
   const mismatchWeight = Math.min(Math.max(movedM, elapsedS), MAX_MISMATCH_WEIGHT);
   const headingDeg = motion.isMoving ? fix.headingDeg : null;
 
   const candidates = (hasLeftStart ? projections : dropLoopEnd(line, projections)).map((target) => {
-    const pathCost = evidence
-      ? computePathCost(evidence.candidates, target, movedM, elapsedS)
+    const pathCost = lastMove
+      ? computePathCost(lastMove.candidates, target, movedM, elapsedS)
       : computeInitialCost(matcher.match, target);
     const mismatchCost = mismatchWeight * computeMismatch(line, target, headingDeg);
     return { alongM: target.alongM, offsetM: target.offsetM, cost: pathCost + mismatchCost };
   });
-  const match = candidates.reduce((best, candidate) =>
-    computeTotalCost(candidate) < computeTotalCost(best) ? candidate : best,
-  );
+
+  // A rider who is waiting stays on the same part of the route, wherever the jitter points.
+  const isWaiting = !motion.isMoving && movedM < MAX_JITTER_M.standing;
+  const match = isWaiting
+    ? findBestCandidate(candidates, ({ alongM }) => Math.abs(alongM - matcher.match.alongM))
+    : findBestCandidate(candidates, ({ cost, offsetM }) => cost + OFFSET_COST_PER_M * offsetM);
 
   const averagePosition = motion.shortAverage;
   const maxJitterM = motion.isMoving ? MAX_JITTER_M.moving : MAX_JITTER_M.standing;
   const isJitter =
-    evidence && computeDistanceM(evidence.averagePosition, averagePosition) < maxJitterM;
+    lastMove && computeDistanceM(lastMove.averagePosition, averagePosition) < maxJitterM;
   return {
     fix,
     match,
-    evidence: isJitter ? evidence : { position: fix, averagePosition, candidates },
+    lastMove: isWaiting || isJitter ? lastMove : { position: fix, averagePosition, candidates },
     hasLeftStart: hasLeftStart || getZone(line, match) === 'middle',
   };
 }
@@ -104,8 +107,11 @@ function getZone(line: MeasuredLine, { alongM }: Projection): 'beginning' | 'mid
   return alongM > (1 - END_ZONE_FRACTION) * line.lengthM ? 'ending' : 'middle';
 }
 
-function computeTotalCost({ cost, offsetM }: Candidate): number {
-  return cost + OFFSET_COST_PER_M * offsetM;
+function findBestCandidate(
+  candidates: Candidate[],
+  computeCost: (candidate: Candidate) => number,
+): Candidate {
+  return candidates.reduce((best, next) => (computeCost(next) < computeCost(best) ? next : best));
 }
 
 /** Strongly prefers the initial progress. Of two parts far from it, the nearer one wins a tie. */

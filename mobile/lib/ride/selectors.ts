@@ -36,10 +36,13 @@ export function getStepIndex({ route, progress, hasArrived }: RideState): number
   return findStepIndex(route, progress.distanceM - (hasArrived ? 0 : STEP_EXIT_DISTANCE_M));
 }
 
+export function getUpcomingStepIndex(state: RideState): number {
+  return Math.min(getStepIndex(state) + 1, state.route.option.steps.length - 1);
+}
+
 export function getUpcomingManeuver(state: RideState): UpcomingManeuver | undefined {
-  const { steps } = state.route.option;
-  const stepIndex = Math.min(getStepIndex(state) + 1, steps.length - 1);
-  const step = steps[stepIndex];
+  const stepIndex = getUpcomingStepIndex(state);
+  const step = state.route.option.steps[stepIndex];
   if (!step) return undefined;
   const distanceM = Math.max(0, step.startDistanceM - state.progress.distanceM);
   return { step, distanceM, closeStep: findCloseStep(state.route, stepIndex) };
