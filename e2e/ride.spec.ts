@@ -27,6 +27,24 @@ test('re-routes from where the rider is', async ({ page, phone }) => {
   expect((await phone.getDeviceLog()).spokenTexts.at(-1)).toMatch(/^New route\./);
 });
 
+test('a pan frees the camera, and Recentre returns it to the rider', async ({ page, phone }) => {
+  await phone.updateSettings({ hasGpsSignal: false });
+  const { center } = await phone.getMapViewport();
+  await page.mouse.move(60, 280);
+  await page.mouse.down();
+  await page.mouse.move(140, 280, { steps: 5 });
+  await page.getByRole('button', { name: 'Recentre' }).waitFor();
+  await page.mouse.up();
+
+  await page.getByRole('button', { name: 'Recentre' }).click();
+
+  await expect(page.getByRole('button', { name: 'Recentre' })).toBeHidden();
+  expect((await phone.getMapViewport()).center).toEqual({
+    lat: expect.closeTo(center.lat, 5),
+    lng: expect.closeTo(center.lng, 5),
+  });
+});
+
 test('End returns to the planner with its routes, and releases the wake lock', async ({
   page,
   phone,

@@ -34,9 +34,11 @@ test('riding with poor reception', async ({ page, phone, captureScreen }) => {
     await phone.rideAlongRoute(100);
   await phone.updateSettings({ accuracyM: 90 });
   await page.getByText('Weak GPS signal').waitFor();
-  await page.mouse.move(100, 330);
+  await phone.updateSettings({ hasGpsSignal: false });
+  await page.mouse.move(60, 300);
   await page.mouse.down();
-  await page.mouse.move(130, 330, { steps: 3 });
+  await page.mouse.move(90, 300, { steps: 3 });
+  await page.getByRole('button', { name: 'Recentre' }).waitFor();
   await page.mouse.up();
   await captureScreen('ride-weak-signal');
 
@@ -49,4 +51,28 @@ test('riding without location', async ({ page, phone, captureScreen }) => {
   await phone.launchApp({ locationAccess: 'denied' });
   await startSampleRide(page, SAMPLE_TRIP.origin.name);
   await captureScreen('ride-location-denied');
+});
+
+test('riding along a long street name, and arriving offline', async ({
+  page,
+  phone,
+  captureScreen,
+}) => {
+  await page.route('**/routes', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      'Canal Street',
+      'Gran Via de les Corts Catalanes (lateral muntanya)',
+    );
+    await route.fulfill({ response, body });
+  });
+  await phone.launchApp();
+  await startSampleRide(page);
+  await phone.rideAlongRoute(3400);
+  await captureScreen('ride-long-text');
+
+  await phone.updateSettings({ isOnline: false });
+  await phone.rideAlongRoute(Infinity);
+  await page.getByText('Parking could not be loaded').waitFor();
+  await captureScreen('ride-arrival-offline');
 });

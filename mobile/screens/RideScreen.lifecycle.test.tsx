@@ -82,9 +82,7 @@ describe('after the app was killed', () => {
   it('offers to resume the ride', async () => {
     await interruptRide();
 
-    expect(
-      screen.getByText('You were riding to 40 Harbour Road, with 2.0 km to go.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('You had 2.0 km left to 40 Harbour Road.')).toBeOnTheScreen();
   });
 
   it('resumes at the saved progress without a connection', async () => {

@@ -57,6 +57,27 @@ describe('on the route', () => {
     expect(speech.speakText).toHaveBeenLastCalledWith(expect.stringContaining('In 400 feet'));
   });
 
+  it('lists only the steps that are still ahead', async () => {
+    const { moveRider } = await openRide();
+    moveRider((rider) => rider.standAt([300, 300]));
+
+    await pressButton('Steps');
+
+    expect(screen.queryByText('Turn left onto Street 1')).toBeNull();
+    expect(screen.getByText('Arrive at your destination')).toBeOnTheScreen();
+  });
+
+  it('offers "Re-route from here" with the steps', async () => {
+    const { moveRider } = await openRide();
+    moveRider((rider) => rider.standAt([0, 0]));
+    mockRouteApi([doubleTurnOption]);
+
+    await pressButton('Steps');
+    await pressButton('Re-route from here');
+
+    expect(await screen.findByText('Then turn left onto Street 2')).toBeOnTheScreen();
+  });
+
   it('shows a weak signal', async () => {
     const { moveRider } = await openRide();
 
@@ -109,6 +130,16 @@ describe('the map', () => {
     expect(cameraTarget.headingDeg).toBeCloseTo(90, 0);
   });
 
+  it('zooms out off the route', async () => {
+    const { moveRider } = await openRide();
+    moveRider((rider) => rider.rideTo([100, 0]));
+    const { zoom } = getMapProps().cameraTarget;
+
+    moveRider((rider) => rider.standAt([100, -80]));
+
+    expect(getMapProps().cameraTarget.zoom).toBeLessThan(zoom);
+  });
+
   it('leaves the camera alone after a pan', async () => {
     const { moveRider } = await openRide();
     moveRider((rider) => rider.rideTo([50, 0]));
@@ -140,7 +171,7 @@ describe('off the route', () => {
     return ride;
   }
 
-  it('warns with a banner and a haptic cue at 80 m', async () => {
+  it('acceptance check 11: warns with a banner and a haptic cue at 80 m', async () => {
     const { haptics } = await leaveRoute();
 
     expect(screen.getByRole('alert', { name: /Off route/ })).toHaveTextContent(

@@ -46,19 +46,21 @@ export function simulateFixes(
 ): SimulatedFix[] {
   const line = measureLine(decodePolyline(option.polyline));
   const drawNoise = createNoiseSource(seed);
-  return [...range(startM, line.lengthM, speedMps * intervalS), line.lengthM].map((alongM, index) => {
-    const { start, end } = findEdge(line, alongM);
-    const headingDeg = computeBearingDeg(start, end);
-    const headingRad = (headingDeg * Math.PI) / 180;
-    const position = offsetPosition(interpolatePosition(line, alongM), {
-      eastM: offsetM * Math.cos(headingRad) + noiseM * drawNoise(),
-      northM: -offsetM * Math.sin(headingRad) + noiseM * drawNoise(),
-    });
-    const motion = hasMotion
-      ? { accuracyM: 10, headingDeg, speedMps }
-      : { accuracyM: null, headingDeg: null, speedMps: null };
-    return { ...position, ...motion, timestampMs: index * intervalS * 1000, alongM };
-  });
+  return [...range(startM, line.lengthM, speedMps * intervalS), line.lengthM].map(
+    (alongM, index) => {
+      const { start, end } = findEdge(line, alongM);
+      const headingDeg = computeBearingDeg(start, end);
+      const headingRad = (headingDeg * Math.PI) / 180;
+      const position = offsetPosition(interpolatePosition(line, alongM), {
+        eastM: offsetM * Math.cos(headingRad) + noiseM * drawNoise(),
+        northM: -offsetM * Math.sin(headingRad) + noiseM * drawNoise(),
+      });
+      const motion = hasMotion
+        ? { accuracyM: 10, headingDeg, speedMps }
+        : { accuracyM: null, headingDeg: null, speedMps: null };
+      return { ...position, ...motion, timestampMs: index * intervalS * 1000, alongM };
+    },
+  );
 }
 
 /** Returns a source of nearly standard normal values between -3 and 3. `seed` must be positive. */

@@ -37,14 +37,13 @@ export function ManeuverBanner({ step, distanceM, closeStep }: UpcomingManeuver)
       </View>
       {closeStep && (
         <View style={styles.closeStep}>
-          <View style={styles.closeStepIcon}>
-            <Icon
-              name={maneuverIcons[closeStep.maneuverType]}
-              size={iconSizes.tab}
-              color="onFill"
-            />
-          </View>
-          <RideText variant="bodyStrong" color="onFill" numberOfLines={1} style={styles.texts}>
+          <Icon name={maneuverIcons[closeStep.maneuverType]} size={iconSizes.tab} color="onFill" />
+          <RideText
+            variant="bodyStrong"
+            color="onFill"
+            numberOfLines={1}
+            style={styles.closeStepText}
+          >
             {t('ride.then', { instruction: lowerFirst(closeStep.text) })}
           </RideText>
         </View>
@@ -66,12 +65,13 @@ const useStyles = createStylesHook(({ colors, radii, floatingShadow }) => ({
   closeStep: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.smd,
+    justifyContent: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderBottomLeftRadius: radii.xl,
     borderBottomRightRadius: radii.xl,
     backgroundColor: colors.scrim,
   },
-  closeStepIcon: { width: ICON_SIZE, alignItems: 'center' },
+  closeStepText: { flexShrink: 1 },
 }));

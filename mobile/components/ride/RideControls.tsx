@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { FloatingButton } from '@/components/ui/IconButton';
 import { GUTTER, spacing } from '@/constants/layout';
 import { useLocalStore, useStoredValue } from '@/contexts/LocalStoreContext';
-import { createStylesHook } from '@/contexts/ThemeContext';
 import { voiceMutedEntry } from '@/lib/hooks/useRideSession';
 import { t } from '@/lib/i18n';
 
@@ -22,22 +20,20 @@ interface RideControlsProps {
 
 /** Fills the space between the header and the trip panel, and lets touches through to the map. */
 export function RideControls({ onRecenter, onShowSteps }: RideControlsProps): ReactNode {
-  const styles = useStyles();
   const store = useLocalStore();
   const isMuted = useStoredValue(voiceMutedEntry);
 
   return (
     <View style={styles.controls}>
       {onRecenter && (
-        <ActionButton
+        <FloatingButton
+          icon="crosshairs-gps"
           label={t('ride.recenter')}
-          icon="navigation"
-          size="large"
+          size={RIDE_TOUCH_TARGET}
           onPress={onRecenter}
-          style={styles.recenter}
         />
       )}
-      <View style={styles.column}>
+      <View style={styles.row}>
         <FloatingButton
           icon="format-list-bulleted"
           label={t('ride.steps')}
@@ -57,7 +53,7 @@ export function RideControls({ onRecenter, onShowSteps }: RideControlsProps): Re
   );
 }
 
-const useStyles = createStylesHook(({ radii, floatingShadow }) => ({
+const styles = StyleSheet.create({
   controls: {
     flex: 1,
     flexDirection: 'row',
@@ -66,6 +62,6 @@ const useStyles = createStylesHook(({ radii, floatingShadow }) => ({
     paddingHorizontal: GUTTER,
     pointerEvents: 'box-none',
   },
-  recenter: { borderRadius: radii.capsule, boxShadow: floatingShadow },
-  column: { gap: spacing.sm, marginLeft: 'auto' },
-}));
+  // A column would reach the warning banner on a small screen with large text.
+  row: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
+});

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/layout';
 import type { RunningRide } from '@/lib/hooks/useRideSession';
 import { t } from '@/lib/i18n';
-import { getStepIndex, isRerouting } from '@/lib/ride/selectors';
+import { getUpcomingStepIndex, isRerouting } from '@/lib/ride/selectors';
 
 interface StepsSheetProps {
   ride: RunningRide;
@@ -16,29 +16,29 @@ interface StepsSheetProps {
   onClose: () => void;
 }
 
-/** The steps from the current one on. The banner stays visible above them. */
+/** The steps that are still ahead. The banner stays visible above them. */
 export function StepsSheet({
   ride: { state, session },
   topClearance,
   onClose,
 }: StepsSheetProps): ReactNode {
   const { steps } = state.route.option;
-  const currentIndex = getStepIndex(state);
+  const upcomingIndex = state.hasJoinedRoute ? getUpcomingStepIndex(state) : 0;
   // A long route has hundreds of rows, and the sheet renders for every fix.
   const rows = useMemo(
     () =>
       steps.map(
         (step, index) =>
-          index >= currentIndex && (
+          index >= upcomingIndex && (
             <StepRow
               key={index}
               step={step}
               nextStep={steps[index + 1]}
-              isSelected={index === currentIndex}
+              isSelected={index === upcomingIndex}
             />
           ),
       ),
-    [steps, currentIndex],
+    [steps, upcomingIndex],
   );
 
   const buttons = (

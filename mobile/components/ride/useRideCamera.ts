@@ -6,7 +6,8 @@ import type { CameraTarget } from '@/lib/device/mapView';
 import type { NearbyParking } from '@/lib/hooks/useNearestParking';
 import type { RideState } from '@/lib/ride/rideState';
 
-const FOLLOW_ZOOM = 17.5;
+/** Wider off the route, so that the way back to it stays in view. */
+const FOLLOW_ZOOM = { onRoute: 17.5, offRoute: 16.5 };
 /** The interval between fixes, so that one movement runs into the next. */
 const FOLLOW_DURATION_MS = 1000;
 /**
@@ -39,6 +40,7 @@ export function useRideCamera(
 ): RideCamera {
   const { route, pose, destination } = state;
   const mode = getCameraMode(state);
+  const zoom = state.deviation ? FOLLOW_ZOOM.offRoute : FOLLOW_ZOOM.onRoute;
   const followTop = Math.round((useSafeAreaFrame().height - bottom) * FOLLOW_TOP_PADDING_FRACTION);
   const [released, setReleased] = useState<{ mode: CameraMode; target: CameraTarget }>();
   // The map moves only when the target's identity changes.
@@ -47,7 +49,7 @@ export function useRideCamera(
   const view = useMemo((): CameraView => {
     if (mode === 'follow') {
       const { position: center, headingDeg } = pose;
-      const target = { center, headingDeg, zoom: FOLLOW_ZOOM, durationMs: FOLLOW_DURATION_MS };
+      const target = { center, headingDeg, zoom, durationMs: FOLLOW_DURATION_MS };
       return { target: heldTarget ?? target, padding: { top: followTop, bottom } };
     }
     const fitPositions =
@@ -55,7 +57,7 @@ export function useRideCamera(
         ? sliceLine(route.line, 0, route.line.lengthM)
         : [destination, ...listArrivalPositions(pose.position, parking)];
     return { target: heldTarget ?? { fitPositions }, padding: { top, bottom } };
-  }, [heldTarget, mode, route, pose, destination, parking, top, bottom, followTop]);
+  }, [heldTarget, mode, route, pose, zoom, destination, parking, top, bottom, followTop]);
 
   return {
     ...view,

@@ -1,7 +1,6 @@
 import {
   computeDistanceM,
-  offsetPosition,
-  type BoundingBox,
+  createBoxAround,
   type Point,
   type PointCategory,
   type Position,
@@ -14,6 +13,7 @@ import { useHttpClient } from '@/contexts/ApiContext';
 import { fetchPoints } from '@/lib/api/points';
 
 const SEARCH_RADIUS_M = 600;
+const DENSE_AREA_RADIUS_M = 200;
 const RACK_COUNT = 2;
 const GUARDED_PARKING_COUNT = 1;
 
@@ -40,7 +40,8 @@ async function fetchNearestParking(
     const box = createBoxAround(center, radiusM);
     const { points, isTruncated } = await fetchPoints(client, { box, categories: [category] });
     // A truncated result is a sample, which may lack the nearest point.
-    if (isTruncated && radiusM === SEARCH_RADIUS_M) return fetchCategory(category, radiusM / 3);
+    if (isTruncated && radiusM === SEARCH_RADIUS_M)
+      return fetchCategory(category, DENSE_AREA_RADIUS_M);
     const parking = points.map((point) => ({ point, distanceM: computeDistanceM(center, point) }));
     return sortBy(parking, 'distanceM');
   }
@@ -53,15 +54,4 @@ async function fetchNearestParking(
     [...racks.slice(0, RACK_COUNT), ...guardedParking.slice(0, GUARDED_PARKING_COUNT)],
     'distanceM',
   );
-}
-
-function createBoxAround(center: Position, radiusM: number): BoundingBox {
-  const southWest = offsetPosition(center, { eastM: -radiusM, northM: -radiusM });
-  const northEast = offsetPosition(center, { eastM: radiusM, northM: radiusM });
-  return {
-    west: Math.max(southWest.lng, -180),
-    south: southWest.lat,
-    east: Math.min(northEast.lng, 180),
-    north: northEast.lat,
-  };
 }

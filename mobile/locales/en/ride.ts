@@ -44,7 +44,7 @@ export const ride = {
   },
   resumeQuestion: {
     title: 'Resume your ride?',
-    message: 'You were riding to {{destination}}, with {{distance}} to go.',
+    message: 'You had {{distance}} left to {{destination}}.',
     confirm: 'Resume ride',
     cancel: 'Discard',
   },
