@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DECISION_REASON_LENGTH } from '../limits';
+import { DECISION_REASON_LENGTH, POINT_NAME_LENGTH } from '../limits';
 import { pointDraftUpdateSchema, reportSchema, submissionSchema } from './contributions';
 import { createTextSchema, idSchema, queryNumberSchema, timestampSchema } from './fields';
 import { pointSchema } from './points';
@@ -73,9 +73,14 @@ export const decisionReasonFormSchema = z.object({
 export const rejectRequestSchema = decisionSchema.extend(decisionReasonFormSchema.shape);
 export type RejectRequest = z.infer<typeof rejectRequestSchema>;
 
+/** The chosen name may be that of an imported point, which can be one character long. */
+const mergedDraftSchema = pointDraftUpdateSchema.extend({
+  name: createTextSchema({ ...POINT_NAME_LENGTH, min: 1 }).optional(),
+});
+
 export const mergeRequestSchema = decisionSchema.extend({
   pointId: idSchema.describe('The point that stays on the map'),
-  draft: pointDraftUpdateSchema.optional().describe('The values that the moderator chose'),
+  draft: mergedDraftSchema.optional().describe('The values that the moderator chose'),
 });
 export type MergeRequest = z.infer<typeof mergeRequestSchema>;
 

@@ -141,6 +141,16 @@ describe('merging a submission', () => {
     expect(await listPointRows(database)).toMatchObject([draft]);
   });
 
+  it("keeps an imported point's name of one character", async ({ rider, moderator, database }) => {
+    const submission = await submitPoint(rider);
+    const draft = { name: 'P' };
+    const pointId = await insertTestPoint(database, draft);
+
+    await decideSubmission(moderator, submission, 'merge', { pointId, draft });
+
+    expect(await listPointRows(database)).toMatchObject([{ ...draft, isModerated: true }]);
+  });
+
   it('refuses a retired point', async ({ rider, moderator, database }) => {
     const submission = await submitPoint(rider);
     const pointId = await insertTestPoint(database, { status: 'retired' });
