@@ -5,10 +5,13 @@ import {
   type PointsResponse,
   type Position,
   type ReportRequest,
+  type ReverseResponse,
+  type submissionRequestSchema,
   type ThreadRequest,
 } from '@pedalane/core';
 import { deleteAccount } from '@pedalane/server/auth/deleteAccount';
 import { ApiClient } from '@pedalane/server/test/apiClient';
+import type { z } from 'zod';
 
 import type { Backend } from './startBackend';
 import { createTestAccount } from './testAccounts';
@@ -21,7 +24,7 @@ export async function restoreSampleQueue(backend: Backend): Promise<void> {
   const rider = await recreateAuthor(backend, 'ines@example.com', 'Inês Duarte');
   const shopOwner = await recreateAuthor(backend, 'tom@example.com', 'Tom Okafor');
 
-  await rider.postJson('/submissions', {
+  await submitWithAddress(rider, {
     type: 'newPoint',
     draft: {
       ...offsetPosition(startPosition, { eastM: 320, northM: 140 }),
@@ -29,9 +32,8 @@ export async function restoreSampleQueue(backend: Backend): Promise<void> {
       name: 'Racks by the bakery',
       notes: 'Eight new stands under the awning.',
     },
-    duplicateConfirmed: true,
   });
-  await shopOwner.postJson('/submissions', {
+  await submitWithAddress(shopOwner, {
     type: 'business',
     draft: {
       ...offsetPosition(startPosition, { eastM: -180, northM: 260 }),
@@ -41,7 +43,6 @@ export async function restoreSampleQueue(backend: Backend): Promise<void> {
     },
     contact: 'tom@example.com',
     message: 'We fix punctures while you wait, and anyone may use our pump.',
-    duplicateConfirmed: true,
   });
   await rider.postJson('/threads', {
     subject: 'A new cycle path is missing',
@@ -61,7 +62,7 @@ async function addItemsAboutExistingPoint(rider: ApiClient, center: Position): P
     reason: 'wrongInfo',
     comment: 'They close at 17:00 on Saturdays.',
   } satisfies ReportRequest);
-  await rider.postJson('/submissions', {
+  await submitWithAddress(rider, {
     type: 'newPoint',
     draft: {
       ...offsetPosition(store, { eastM: 15 }),
@@ -70,8 +71,18 @@ async function addItemsAboutExistingPoint(rider: ApiClient, center: Position): P
       hours: 'Mon–Sat 9:30–18:30',
       notes: 'Sells second-hand bikes too.',
     },
-    duplicateConfirmed: true,
   });
+}
+
+/** Fills in the address by reverse lookup, as the app's form does. */
+async function submitWithAddress(
+  author: ApiClient,
+  request: z.input<typeof submissionRequestSchema>,
+): Promise<void> {
+  const { lat, lng } = request.draft;
+  const { address } = await author.getJson<ReverseResponse>(`/reverse?lat=${lat}&lng=${lng}`);
+  const draft = { ...request.draft, address: address ?? '' };
+  await author.postJson('/submissions', { ...request, draft, duplicateConfirmed: true });
 }
 
 /** Deleting the previous account deletes what it left in the queue. */

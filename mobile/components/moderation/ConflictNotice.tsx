@@ -35,11 +35,12 @@ export function ConflictNotice({ review }: { review: ItemReview }): ReactNode {
   const styles = useStyles();
   const { conflict, openedItem, item } = review;
   if (!conflict) return null;
+  const edits = conflict === 'edited' ? listFieldEdits(openedItem, item) : [];
 
   return (
     <View style={styles.card}>
       <InlineNotice {...describeConflict(conflict, item)} />
-      {listFieldEdits(openedItem, item).map((edit) => (
+      {edits.map((edit) => (
         <EditedField key={edit.field} {...edit} />
       ))}
     </View>

@@ -91,7 +91,8 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     borderTopLeftRadius: CONTENT_OVERLAP,
     borderTopRightRadius: CONTENT_OVERLAP,
     backgroundColor: colors.page,
-    boxShadow: floatingShadow,
+    // The outline separates the panel from the dark map, on which a shadow does not show.
+    boxShadow: `0 -1px 0 ${colors.divider}, ${floatingShadow}`,
   },
   content: { gap: 20, paddingHorizontal: GUTTER, paddingVertical: 20 },
   footer: {

@@ -47,7 +47,8 @@ export function MergeTargetList({
           key={target.id}
           leading={<CategoryDisc category={target.category} size={DISC_SIZE} />}
           title={formatPointName(target)}
-          subtitle={t('moderation.nearby.distance', {
+          subtitle={t('map.sheet.distance', {
+            categoryName: t(`common.category.${target.category}`),
             distance: formatDistance(computeDistanceM(getItemPoint(item), target)),
           })}
           trailing={<StatusLabel icon="call-merge" label={t('moderation.merge.label')} />}

@@ -35,8 +35,21 @@ export function SubmissionReview({ openedItem }: { openedItem: SubmissionQueueIt
     />
   );
 
+  // A possible duplicate comes first, so that it is in view together with the Approve button.
+  const hasNearbyPoints = item.nearbyPoints.length > 0;
+  const mergeSection = isDecidable && (
+    <MergeTargetList item={item} targets={item.nearbyPoints}>
+      <ListRow
+        icon="map-search-outline"
+        title={t('moderation.nearby.searchFarther')}
+        onPress={() => navigation.navigate('MergeTarget', { item })}
+      />
+    </MergeTargetList>
+  );
+
   return (
     <ReviewPage review={review} footer={decisionBar}>
+      {hasNearbyPoints && mergeSection}
       {item.type === 'business' && (
         <ListSection title={t('contributions.business.privateTitle')}>
           <BusinessFieldList submission={item} />
@@ -52,15 +65,7 @@ export function SubmissionReview({ openedItem }: { openedItem: SubmissionQueueIt
           />
         )}
       </ListSection>
-      {isDecidable && (
-        <MergeTargetList item={item} targets={item.nearbyPoints}>
-          <ListRow
-            icon="map-search-outline"
-            title={t('moderation.nearby.searchFarther')}
-            onPress={() => navigation.navigate('MergeTarget', { item })}
-          />
-        </MergeTargetList>
-      )}
+      {!hasNearbyPoints && mergeSection}
     </ReviewPage>
   );
 }

@@ -41,7 +41,7 @@ export const moderation = {
   },
   conflict: {
     editedTitle: 'The sender edited this',
-    editedMessage: 'Nothing is decided yet. Read the new version first.',
+    editedMessage: 'Read the new version, then decide.',
     previousText: 'Before: {{text}}',
     decidedTitle: 'A moderator has already decided this',
     decidedMessage: 'The first decision stands: {{status}}.',
@@ -52,7 +52,6 @@ export const moderation = {
     sameCategory: 'Same category within {{distance}}',
     otherCategories: 'Other categories within {{distance}}',
     none: 'No other point this close',
-    distance: '{{distance}} away',
     searchFarther: 'Merge into another point',
   },
   submission: {
