@@ -22,6 +22,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       number integer,
       house_number text collate "C",
       osm_id text collate "C",
+      street text not null,
       postcode text,
       district text,
       town text,

@@ -40,9 +40,11 @@ export const listLanguages = memoize((countryCode: string): string[] => {
   return [...new Set(['en', language, ...(FURTHER_LANGUAGES[countryCode] ?? [])])];
 });
 
-/** Returns the words of a country's names and codes. */
-export const listCountryWords = memoize((countryCode: string): string[] => {
+/** Returns the words of a country's names and codes, joined by spaces. */
+export const formatCountryWords = memoize((countryCode: string): string => {
   const { iso1A3, nameEn, aliases = [] } = feature(countryCode)?.properties ?? {};
   const names = listLanguages(countryCode).map((language) => getCountryName(countryCode, language));
-  return [...new Set(splitWords([countryCode, iso1A3, nameEn, ...aliases, ...names].join(' ')))];
+  return [
+    ...new Set(splitWords([countryCode, iso1A3, nameEn, ...aliases, ...names].join(' '))),
+  ].join(' ');
 });

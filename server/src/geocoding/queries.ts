@@ -14,6 +14,8 @@ const MAX_SCANNED_ROW_COUNT = 600;
 const MAX_ADDRESS_DISTANCE_M = 75;
 
 export interface CandidateAddress extends Position {
+  /** As the address's own tag spells it. */
+  street: string;
   number: number;
   houseNumber: string;
   postcode: string | null;
@@ -54,8 +56,8 @@ export async function findCandidates(
     )
     select result_type, label, secondary_label, lat, lng, importance, spellings, context, (
       select coalesce(json_agg(json_build_object(
-        'number', number, 'houseNumber', house_number, 'postcode', postcode, 'district', district,
-        'town', town, 'lat', ST_Y(location), 'lng', ST_X(location)
+        'street', street, 'number', number, 'houseNumber', house_number, 'postcode', postcode,
+        'district', district, 'town', town, 'lat', ST_Y(location), 'lng', ST_X(location)
       )), '[]')
       from search_addresses where street_id = id and number = any(${numbers}::integer[])
     ) as addresses

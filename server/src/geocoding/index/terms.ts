@@ -17,7 +17,7 @@ export const CELL_SIZES_DEG = [0.005, 0.03, 0.3];
 /** Riders look for places of this importance from far away. */
 export const PROMINENT_IMPORTANCE = 0.7;
 /** The steps by which a search without a position widens. The last two admit larger streets. */
-export const IMPORTANCE_THRESHOLDS = [PROMINENT_IMPORTANCE, 0.6, 0.58];
+export const IMPORTANCE_THRESHOLDS = [PROMINENT_IMPORTANCE, 0.6, 0.5];
 
 export function createImportanceTerm(threshold: number): string {
   return `'>${threshold}'`;

@@ -8,8 +8,7 @@ const DUPLICATE_RULES: [resultTypes: ResultType[], maxDistanceM: number][] = [
   [['district'], 2000],
   [['station'], 400],
   [['park', 'landmark'], 400],
-  [['school', 'landmark'], 200],
-  [['ferryTerminal', 'landmark'], 200],
+  [['station', 'ferryTerminal', 'school', 'landmark'], 150],
   [['street', 'landmark'], 100],
   [['address'], 200],
   [['store', 'repair', 'fuelAir', 'shop', 'food'], 50],
@@ -19,11 +18,13 @@ const DUPLICATE_RULES: [resultTypes: ResultType[], maxDistanceM: number][] = [
 ];
 
 export function areDuplicates(left: GeocodeResult, right: GeocodeResult): boolean {
-  const isSameObject = DUPLICATE_RULES.some(
+  if (left === right) return true;
+  const distanceM = computeDistanceM(left, right);
+  const isNear = DUPLICATE_RULES.some(
     ([resultTypes, maxDistanceM]) =>
+      distanceM <= maxDistanceM &&
       resultTypes.includes(left.resultType) &&
-      resultTypes.includes(right.resultType) &&
-      computeDistanceM(left, right) <= maxDistanceM,
+      resultTypes.includes(right.resultType),
   );
-  return isSameObject && createNameKey(left.label) === createNameKey(right.label);
+  return isNear && createNameKey(left.label) === createNameKey(right.label);
 }

@@ -1,7 +1,6 @@
 import type { GeocodeResult, ResultType } from '@pedalane/core';
-import memoize from 'lodash/memoize.js';
 
-import { getCountryCode, listCountryWords } from '../countries';
+import { getCountryCode, formatCountryWords } from '../countries';
 import { formatAddress, joinLabelParts } from '../labels';
 import type { QueryWord, SearchQuery } from '../parseQuery';
 import type { Candidate, CandidateAddress } from '../queries';
@@ -9,7 +8,7 @@ import { selectCoreWords } from '../text/wordClasses';
 import { isNumber, splitWords } from '../text/words';
 import {
   ADDRESS_CONTEXT_BONUS,
-  ADDRESS_IMPORTANCE,
+  ADDRESS_COST,
   ALTERNATIVE_SPELLING_COST,
   CONTEXT_COST,
   MISPLACED_SPACE_COST,
@@ -20,10 +19,9 @@ import { matchName, type NameMatch, type NameQuery } from './matchName';
 const AREA_TYPES: ResultType[] = ['town', 'district'];
 
 export interface Match extends NameMatch {
+  /** For an address, its street. */
+  place: Candidate;
   result: GeocodeResult;
-  /** For an address, the name of its street. */
-  name: string;
-  importance: number;
 }
 
 interface Spelling {
@@ -31,37 +29,39 @@ interface Spelling {
   cost: number;
 }
 
-/** Returns the matches of `query` with the candidate itself and with its addresses. */
-export function matchCandidate(query: SearchQuery, candidate: Candidate): Match[] {
-  const { spellings: spellingTexts, context, addresses, importance, ...place } = candidate;
-  const spellings = listSpellings(spellingTexts, query);
-  const contextWords = [...context.split(' '), ...listCountryWords(getCountryCode(place))];
-  const getContextCost = memoize(
-    (word: QueryWord) => CONTEXT_COST + computeLowestCost(word, contextWords),
-  );
+/** Returns the matches of `query` with `place` itself and with its addresses. */
+export function matchCandidate(query: SearchQuery, place: Candidate): Match[] {
+  const spellings = listSpellings(place.spellings, query);
+  const countryWords = formatCountryWords(getCountryCode(place));
+  const nameQuery = {
+    words: query.words,
+    isStreet: place.resultType === 'street',
+    isVerbatim: query.text.includes(place.label.toLowerCase()),
+    getContextCost: (word: QueryWord) =>
+      CONTEXT_COST + Math.min(word.matchContext(place.context), word.matchContext(countryWords)),
+  };
 
-  const addressMatches = addresses.flatMap((address) =>
-    matchHouseNumber(query.words, address).flatMap(({ cost, start, remainingWords: words }) => {
-      const match = matchSpellings(spellings, { words, houseNumberIndex: start, getContextCost });
+  const addressMatches = place.addresses.flatMap((address) =>
+    matchHouseNumber(query.words, address).flatMap((houseNumber) => {
+      const words = query.words.toSpliced(houseNumber.start, houseNumber.wordCount);
+      const isVerbatim = nameQuery.isVerbatim || query.text.includes(address.street.toLowerCase());
+      const match = matchSpellings(spellings, { ...nameQuery, words, houseNumber, isVerbatim });
       if (!match) return [];
-      return {
-        ...match,
-        name: place.label,
-        result: createAddressResult(place.label, address),
-        importance: computeAddressImportance(address, words, spellingTexts),
-        textCost: match.textCost + cost,
-      };
+      const textCost = match.textCost + ADDRESS_COST - computeContextBonus(address, words, place);
+      return { ...match, textCost, place, result: createAddressResult(place.label, address) };
     }),
   );
 
-  const match = matchSpellings(spellings, { words: query.words, getContextCost });
+  const match = matchSpellings(spellings, nameQuery);
   // The centre of a town is no answer to an unknown street in it.
   const isOnlyContext =
     AREA_TYPES.includes(place.resultType) &&
     match?.hasUnknownName &&
     !startsWithName(query, spellings);
   if (!match || isOnlyContext) return addressMatches;
-  return [...addressMatches, { ...match, name: place.label, result: place, importance }];
+  const { label, secondaryLabel, resultType, lat, lng } = place;
+  const result = { label, secondaryLabel, resultType, lat, lng };
+  return [...addressMatches, { ...match, place, result }];
 }
 
 /** Adds the phrases of the query that differ from a spelling only in their spaces. */
@@ -97,22 +97,18 @@ function startsWithName({ words: [firstWord] }: SearchQuery, spellings: Spelling
   return spellings.some(({ words }) => words.some((word) => firstWord?.matchWord(word)));
 }
 
-function computeLowestCost(queryWord: QueryWord, words: string[]): number {
-  return Math.min(...words.map((word) => queryWord.matchWord(word)?.cost ?? Infinity));
-}
-
 /** Two streets of one name in one town are one candidate, so the address's own context decides. */
-function computeAddressImportance(
+function computeContextBonus(
   address: CandidateAddress,
   words: QueryWord[],
-  spellings: string[],
+  { spellings }: Candidate,
 ): number {
   const ownWords = splitWords(joinLabelParts([address.postcode, address.district]));
   const typedWords = words.filter(
     ({ text, wordClass }) =>
       wordClass === 'proper' && ownWords.includes(text) && !spellings.join().includes(text),
   );
-  return ADDRESS_IMPORTANCE + ADDRESS_CONTEXT_BONUS * typedWords.length;
+  return ADDRESS_CONTEXT_BONUS * typedWords.length;
 }
 
 function createAddressResult(street: string, address: CandidateAddress): GeocodeResult {

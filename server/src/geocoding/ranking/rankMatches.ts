@@ -1,4 +1,5 @@
 import { computeDistanceM, type GeocodeResult, type Position } from '@pedalane/core';
+import groupBy from 'lodash/groupBy.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -11,23 +12,23 @@ const COMPLETION_COUNT = 8;
 /** A match is dropped when its text costs this much more than that of the best match. */
 const MAX_TEXT_COST_GAP = 2.3;
 
+interface Entry {
+  result: GeocodeResult;
+  textCost: number;
+  /** `cost` without the bonus for a whole name. */
+  completionCost: number;
+  cost: number;
+}
+
 /**
  * Returns the best matches in order. The best completions are chosen without the bonus for a whole
  * name: otherwise every "Park" would displace "Parkstraße" after its fourth letter.
  */
 export function rankMatches(matches: Match[], position?: Position): GeocodeResult[] {
-  const fullyMatchedNames = matches
-    .filter((match) => !match.hasUnknownName)
-    .map(({ name }) => name);
-  const allEntries = matches.map(({ result, name, textCost, ...match }) => {
-    const isInOtherTown = match.hasUnknownName && fullyMatchedNames.includes(name);
-    const completionCost =
-      textCost +
-      (isInOtherTown ? OTHER_TOWN_COST : 0) +
-      computeDistanceCost(result, position) -
-      match.importance;
-    return { result, textCost, completionCost, cost: completionCost - match.wholeNameBonus };
-  });
+  const matchesByName = groupBy(matches, ({ place }) => `${place.resultType} ${place.label}`);
+  const allEntries = Object.values(matchesByName).flatMap((group) =>
+    createEntries(group, position),
+  );
   const maxTextCost = (minBy(allEntries, 'cost')?.textCost ?? 0) + MAX_TEXT_COST_GAP;
   const entries = allEntries.filter((entry) => entry.textCost <= maxTextCost);
 
@@ -38,14 +39,28 @@ export function rankMatches(matches: Match[], position?: Position): GeocodeResul
   return takeDistinct(sortBy(selectedEntries, 'cost'), Infinity).map((entry) => entry.result);
 }
 
+/** The places of `matches` have one type and one name. */
+function createEntries(matches: Match[], position?: Position): Entry[] {
+  const hasFullMatch = matches.some((match) => !match.hasUnknownName);
+  const maxImportance = Math.max(...matches.map(({ place }) => place.importance));
+
+  return matches.map(({ place, result, textCost, wholeNameBonus, hasUnknownName }) => {
+    // Of two streets of one name, the nearer one comes first, whatever their sizes.
+    const importance = position && place.resultType === 'street' ? maxImportance : place.importance;
+    const completionCost =
+      textCost +
+      (hasUnknownName && hasFullMatch ? OTHER_TOWN_COST : 0) +
+      computeDistanceCost(result, position) -
+      importance;
+    return { result, textCost, completionCost, cost: completionCost - wholeNameBonus };
+  });
+}
+
 function computeDistanceCost(result: GeocodeResult, position?: Position): number {
   return position ? DISTANCE_WEIGHT * Math.log1p(computeDistanceM(position, result) / 1000) : 0;
 }
 
-function takeDistinct<Entry extends Pick<Match, 'result'>>(
-  entries: Entry[],
-  count: number,
-): Entry[] {
+function takeDistinct(entries: Entry[], count: number): Entry[] {
   const distinctEntries: Entry[] = [];
   for (const entry of entries) {
     if (distinctEntries.length === count) break;

@@ -11,14 +11,15 @@ export const STREET_TYPES = `
   gade, vej, plads pl, stræde str, gatan gata, vägen väg veien vei, katu, tie, kuja,
   rue r, chemin ch, impasse imp, quai, route rte, cours, faubourg fbg fg,
   carrer calle c cl cr, passeig paseo pg pso, passatge pasaje passage ptge pje psje,
-  carretera ctra, rambla rbla, ronda rda, camí camino, travessera travesía travessa trav tv,
+  carretera ctra, rambla ramblas rambles rbla, ronda rda, camí camino, travessera travesía travessa trav tv,
   via v, viale vle, piazza pza pzza, piazzale ple, corso cso, vicolo, largo lgo,
   rua r, praça pç pça, alameda al, estrada estr, rodovia rod, strada str, bulevardul bd,
   ulica ulice ul, aleja aleje al, plac pl, osiedle os, náměstí nám, třída tř, nábřeží nábř,
   utca u, körút krt, caddesi cadde cad cd, sokak sokağı sok sk, mahallesi mah mh, jalan jl jln,
   улица вулиця ул вул, переулок провулок пер пров, проспект просп пр пркт, проезд пр прд,
   бульвар бул бр, набережная наб, площадь площа пл, шоссе ш, тупик туп,
-  οδός οδ, λεωφόρος λεωφ λ, πλατεία πλ, ถนน, ซอย, 路, 街`;
+  οδός οδ, λεωφόρος λεωφ λ, πλατεία πλ, ถนน ถ, ซอย ซ, 路, 街, đường, phố,
+  شارع ش, طريق, ميدان, רחוב רח, שדרות שד`;
 
 /** Street types with which most street names of some cities begin. */
 export const LEADING_STREET_TYPES =
@@ -27,16 +28,16 @@ export const LEADING_STREET_TYPES =
 /** Words that tell apart streets of one name, and that riders abbreviate or omit. */
 export const QUALIFIERS = `
   north n, south s, east e, west w, northwest nw, northeast ne, southwest sw, southeast se,
-  saint sankt sant san santo são sint st skt sct s, sainte santa ste sta,
+  saint st, sainte ste, sankt st skt sct, sint st, sant san st s, santo são s, santa sta,
   doctor doktor docteur doutor dr, professor profesor prof, general gen gral, mount mt, fort ft,
   świętego świętej św, gammel gl,
-  большой большая большое большие бол б, малый малая малое малые мал м,
-  верхний верхняя верх в, нижний нижняя ниж н, средний средняя ср`;
+  большой бол б, большая бол б, малый мал м, малая мал м, верхний верх в, верхняя верх в,
+  нижний ниж н, нижняя ниж н, средний ср, средняя ср, αγίου αγ, αγίας αγ`;
 
 /** Articles and prepositions, with or without which a name is the same street. */
 export const ARTICLES = `
   the, of, and, de, del, dels, des, du, di, da, do, das, dos, dei, della, delle, degli,
-  el, els, la, las, le, les, los, en`;
+  el, els, la, las, le, les, los, en, van`;
 
 /** Words beside a number: ordinal endings, and the labels of the parts of a house number. */
 export const NUMBER_AFFIXES = `
@@ -47,6 +48,11 @@ export const NUMBER_AFFIXES = `
 export const ABBREVIATED_NOUNS = `
   hauptbahnhof hbf, bahnhof bhf bf, station stn, center centre ctr, junior jr, heights hts`;
 
+/** What riders add to the name of a railway or metro station. */
+export const STATION_WORDS = `
+  station metro subway bahnhof gare estación estação stazione dworzec stacja nádraží istasyonu
+  станция метро вокзал σταθμός 駅 站 역 สถานี محطة`;
+
 /** Street types that some languages join to the name, as in "Römerstraße". */
 export const COMPOUND_SUFFIXES = `
   straße str weg gasse platz allee allé damm ufer straat laan plein gracht kade
@@ -55,4 +61,4 @@ export const COMPOUND_SUFFIXES = `
 /** Each group is a number in words, then the same number in digits. */
 export const NUMERALS = `
   first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th,
-  ninth 9th, tenth 10th, eleventh 11th, twelfth 12th`;
+  ninth 9th, tenth 10th, eleventh 11th, twelfth 12th, eerste 1e, tweede 2e, derde 3e`;

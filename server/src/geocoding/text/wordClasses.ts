@@ -7,11 +7,13 @@ import {
   QUALIFIERS,
   STREET_TYPES,
 } from './vocabulary';
-import { romanizeText, splitWords } from './words';
+import { isNumber, romanizeText, splitWords } from './words';
 
-/** In falling order of how well they identify a name. A particle is an initial or a number's affix. */
-const WORD_CLASSES = ['proper', 'particle', 'qualifier', 'streetType', 'article'] as const;
-export type WordClass = (typeof WORD_CLASSES)[number];
+/** A particle is an initial or a number's affix. Any word outside the vocabulary is proper. */
+export type WordClass = 'proper' | 'particle' | 'qualifier' | 'streetType' | 'article';
+
+/** In falling order of how well they identify a name. */
+const CORE_WORD_CLASSES: WordClass[] = ['proper', 'particle', 'qualifier'];
 
 const streetTypes = new Set(parseGroups(STREET_TYPES).flat());
 const qualifiers = new Set(parseGroups(QUALIFIERS).flat());
@@ -41,6 +43,10 @@ export function classifyWord(word: string): WordClass {
   if (streetTypes.has(word)) return 'streetType';
   if (qualifiers.has(word)) return 'qualifier';
   return numberAffixes.has(word) ? 'particle' : 'proper';
+}
+
+export function isProperName(word: string): boolean {
+  return classifyWord(word) === 'proper' && !isNumber(word);
 }
 
 /** Tells whether a name counts as typed in full without `word`. */
@@ -77,8 +83,8 @@ export function isCompoundSuffix(word: string): boolean {
 /** Returns the words that identify a name: "mallorca" in "Carrer de Mallorca", "k" in "K St NW". */
 export function selectCoreWords(words: string[]): string[] {
   const wordClasses = words.map(classifyWord);
-  const coreClass = WORD_CLASSES.find((wordClass) => wordClasses.includes(wordClass));
-  return words.filter((_word, index) => wordClasses[index] === coreClass);
+  const coreClass = CORE_WORD_CLASSES.find((wordClass) => wordClasses.includes(wordClass));
+  return coreClass ? words.filter((_word, index) => wordClasses[index] === coreClass) : words;
 }
 
 /** Returns one key for the variants of a name, such as "Av. Meer" and "Avinguda de Meer". */

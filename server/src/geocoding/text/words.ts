@@ -10,6 +10,16 @@ const WORD_PATTERN = new RegExp(
 );
 /** Letters such as ß, ø and ł, which have no decomposition. */
 const SPECIAL_LATIN_PATTERN = /(?![a-z])\p{sc=Latin}/gu;
+/** Letters that writers use for each other. */
+const LETTER_VARIANTS: Record<string, string> = {
+  ς: 'σ',
+  臺: '台',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+};
+const LETTER_VARIANT_PATTERN = new RegExp(Object.keys(LETTER_VARIANTS).join('|'), 'g');
 /** "б-р" and "пр-т" are one word each. */
 const HYPHENATED_ABBREVIATION_PATTERN = /(?<![а-я])(б|пр)-(?=[рткд])/g;
 /** Chinese, Japanese and Korean for "No.", which follows the digits. */
@@ -25,11 +35,10 @@ export function splitWords(text: string): string[] {
     .replace(/[´ʻʼ]/g, "'")
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}\p{Cf}·]/gu, '')
+    .replace(/[\p{M}\p{Cf}·\u0640]/gu, '')
     .replace(SPECIAL_LATIN_PATTERN, (character) => anyAscii(character).toLowerCase())
     .replace(HYPHENATED_ABBREVIATION_PATTERN, '$1')
-    .replaceAll('ς', 'σ')
-    .replaceAll('臺', '台');
+    .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter] ?? letter);
   return foldedText.match(WORD_PATTERN) ?? [];
 }
 

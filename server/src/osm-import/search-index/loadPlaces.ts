@@ -9,9 +9,10 @@ import { getCountryCode, getCountryName } from '../../geocoding/countries';
 import { createPlaceRows, PLACE_VALUE_FIELDS, type Place } from '../../geocoding/index/placeRow';
 import { flushPendingTerms } from '../../geocoding/index/pointIndex';
 import { formatAddress, joinLabelParts } from '../../geocoding/labels';
+import { STATION_WORDS } from '../../geocoding/text/vocabulary';
 import { replaceRows } from '../replaceRows';
 import type { ImportContext } from '../types';
-import { MINOR_STREET_IMPORTANCE } from './placeRules';
+import { MIN_STATION_IMPORTANCE, MINOR_STREET_IMPORTANCE } from './placeRules';
 
 const BATCH_ROW_COUNT = sql.lit(5000);
 
@@ -40,7 +41,7 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
     create temporary table staged_places (like search_places including defaults)
     with (toast_tuple_target = 8160) on commit drop;
     create temporary view osm_places as select * from search_places where not is_point;
-    
+
     declare places_cursor no scroll cursor for
     select * from (${selectStreets()} union all ${selectDestinations()}) places
     left join (
@@ -87,7 +88,7 @@ function selectStreets(): RawBuilder<OsmPlace> {
         ) as name,
         concat_ws(';', string_agg(distinct name, ';'), string_agg(distinct alternative_names, ';'))
           as alternative_names,
-        coalesce(max(importance), ${sql.lit(MINOR_STREET_IMPORTANCE)}) + 0.01 * ln(count(*)::float) as importance,
+        coalesce(max(importance), ${sql.lit(MINOR_STREET_IMPORTANCE)}) + 0.04 * ln(count(*)::float) as importance,
         concat_ws(';', string_agg(distinct district, ';'), string_agg(distinct postcode, ';'),
           string_agg(distinct city, ';')) as context_names,
         array_agg(distinct number) filter (where kind = 'address') as numbers,
@@ -128,6 +129,7 @@ async function* fetchBatches(database: Database): AsyncGenerator<OsmPlace[]> {
 function convertToPlace(place: OsmPlace): Place {
   const { id, resultType, lat, lng, importance } = place;
   const secondaryLabel = formatSecondaryLabel(place);
+  const isStation = resultType === 'station' && importance >= MIN_STATION_IMPORTANCE;
   return {
     id,
     resultType,
@@ -137,7 +139,14 @@ function convertToPlace(place: OsmPlace): Place {
     lng,
     importance,
     alternativeNames: [omitTownName(place), ...(place.alternativeNames?.split(';') ?? [])],
-    contextNames: [secondaryLabel, place.contextNames, place.townNames].join(';').split(/;|, /),
+    contextNames: [
+      secondaryLabel,
+      place.contextNames,
+      place.townNames,
+      isStation ? STATION_WORDS : '',
+    ]
+      .join(';')
+      .split(/;|, /),
     numbers: place.numbers ?? [],
   };
 }
@@ -154,5 +163,5 @@ function formatSecondaryLabel(place: OsmPlace): string {
     return joinLabelParts([parentArea, getCountryName(getCountryCode(place))]);
   if (resultType === 'district') return town ?? '';
   const address = street && houseNumber ? formatAddress(street, houseNumber, place) : street;
-  return joinLabelParts([address, district, town]);
+  return joinLabelParts([address === place.name ? null : address, district, town]);
 }

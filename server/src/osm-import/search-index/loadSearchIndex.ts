@@ -11,8 +11,6 @@ import { stageElements } from './stageElements';
 /** Makes the search index match the extract, and returns the number of its places. */
 export async function loadSearchIndex(context: ImportContext): Promise<number> {
   const { database } = context;
-  // PostGIS declares high costs for its functions, which makes PostgreSQL compile every statement.
-  await sql`set local jit = off; set local work_mem = '32MB'`.execute(database);
   await stageElements(context);
   await applyStreetRelations(context);
   await interpolateAddresses(database);
@@ -46,7 +44,7 @@ async function loadAddresses(database: Database): Promise<void> {
   await sql`
     create temporary table staged_addresses on commit drop as
     select distinct on (street_id, number, house_number, cell_id)
-      street_id, number, house_number, osm_id, postcode, district, town, location
+      street_id, number, house_number, osm_id, name as street, postcode, district, town, location
     from located_elements where kind = 'address'
     order by street_id, number, house_number, cell_id, postcode, osm_id desc
   `.execute(database);
@@ -54,6 +52,6 @@ async function loadAddresses(database: Database): Promise<void> {
     table: 'search_addresses',
     stagingTable: 'staged_addresses',
     keyColumns: ['street_id', 'number', 'house_number', 'osm_id'],
-    valueColumns: ['postcode', 'district', 'town', 'location'],
+    valueColumns: ['street', 'postcode', 'district', 'town', 'location'],
   });
 }

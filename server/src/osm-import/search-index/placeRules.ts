@@ -4,7 +4,9 @@ import { getPointCategories } from '../points/pointCategories';
 import type { OsmTags } from '../types';
 
 /** For a path, and for a street that only addresses name. */
-export const MINOR_STREET_IMPORTANCE = 0.3;
+export const MINOR_STREET_IMPORTANCE = 0.25;
+/** Bus and tram stops have less. */
+export const MIN_STATION_IMPORTANCE = 0.5;
 
 const ANY_VALUE = /./;
 const ROAD =
@@ -15,20 +17,22 @@ const FURNITURE =
 
 /** The first matching rule applies. */
 const RULES: [key: string, value: RegExp, resultType: ResultType, importance: number][] = [
+  ['historic', /^district$/, 'landmark', 0.1],
   ['place', /^city$/, 'town', 1.7],
   ['place', /^town$/, 'town', 1.3],
   ['place', /^village$/, 'town', 1.1],
   ['place', /^(borough|suburb|quarter)$/, 'district', 0.9],
   ['place', /^(neighbourhood|hamlet)$/, 'district', 0.7],
   ['railway', /^(station|halt)$/, 'station', 0.7],
-  ['aeroway', /^(aerodrome|terminal)$/, 'station', 0.7],
+  ['aeroway', /^aerodrome$/, 'station', 0.9],
+  ['aeroway', /^terminal$/, 'station', 0.7],
   ['amenity', /^ferry_terminal$/, 'ferryTerminal', 0.6],
-  ['amenity', /^bus_station$/, 'station', 0.5],
-  ['public_transport', /^station$/, 'station', 0.5],
+  ['amenity', /^bus_station$/, 'station', MIN_STATION_IMPORTANCE],
+  ['public_transport', /^station$/, 'station', MIN_STATION_IMPORTANCE],
   ['railway', /^tram_stop$/, 'station', 0.2],
   ['highway', /^bus_stop$/, 'station', 0],
-  ['place', /^square$/, 'street', 0.55],
-  ['highway', ROAD, 'street', 0.55],
+  ['place', /^square$/, 'street', 0.5],
+  ['highway', ROAD, 'street', 0.4],
   ['highway', /^(service|track|path|footway|bridleway|steps)$/, 'street', MINOR_STREET_IMPORTANCE],
   ['leisure', /^(park|nature_reserve)$/, 'park', 0.55],
   ['leisure', /^(garden|playground|dog_park|common)$/, 'park', 0.3],

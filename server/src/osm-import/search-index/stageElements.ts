@@ -1,6 +1,7 @@
 import type { Position, ResultType } from '@pedalane/core';
 import { sql } from 'kysely';
 import meanBy from 'lodash/meanBy.js';
+import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 import { listNumbers, splitHouseNumbers } from '../../geocoding/text/houseNumbers';
@@ -76,14 +77,16 @@ export async function stageElements({ extract, database, copyRows }: ImportConte
 }
 
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
+  // Every house repeats the names of its street and its city.
+  const getNameKey = memoize(createNameKey);
   for await (const feature of streamFeatures(extract, TAG_FILTERS)) {
     const city = getCityName(feature.tags);
-    const cityValues = [feature.tags['addr:postcode'], city, city && createNameKey(city)];
+    const cityValues = [feature.tags['addr:postcode'], city, city && getNameKey(city)];
     const elements = [listPlaces, listAddresses, listBoundaries, listInterpolations].flatMap(
       (listElements) => listElements(feature),
     );
     for (const element of elements) {
-      const nameKey = element.name && createNameKey(element.name);
+      const nameKey = element.name && getNameKey(element.name);
       yield [
         feature.osmId,
         nameKey,
