@@ -11,7 +11,7 @@ import { GoogleMapView } from '@/lib/device/adapters/google-map/GoogleMapView';
 import { deviceHaptics } from '@/lib/device/adapters/haptics';
 import { deviceKeepAwake } from '@/lib/device/adapters/keepAwake';
 import { deviceLocation } from '@/lib/device/adapters/location';
-import { deviceSpeech } from '@/lib/device/adapters/speech';
+import { deviceSpeech, useSpeechEngineRecovery } from '@/lib/device/adapters/speech';
 import { deviceTokenStore } from '@/lib/device/adapters/tokenStore';
 import type { Services } from '@/lib/device/services';
 
@@ -32,6 +32,7 @@ const deviceServices: Services = {
 };
 
 function DeviceApp(): ReactNode {
+  useSpeechEngineRecovery();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <App services={deviceServices} />
