@@ -4,7 +4,6 @@ const expoPreset = require('jest-expo/jest-preset');
 const SOURCE_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
-  'cheap-ruler',
   'flatbush',
   'flatqueue',
   'kdbush',

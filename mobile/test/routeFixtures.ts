@@ -103,7 +103,7 @@ export const balancedOption = createRouteOption(createDetour(-150), { routingPro
 /** 300 m east, north, then west: 3.6 km, 12 min, 84% on a cycle path. */
 export const mostLanesOption = createRouteOption(createDetour(300));
 
-export const corridorLanes = [
+const corridorLanes = [
   createLane('signedRoute', [0, 1015], [0, 1585]),
   createLane('lane', [-150, 515], [-150, 2135]),
   createLane('path', [300, 0], [300, 3000]),

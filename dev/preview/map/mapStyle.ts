@@ -29,10 +29,18 @@ export const MAP_STYLE: StyleSpecification = {
       tiles: [`${STAND_IN_URL}/tiles/{z}/{x}/{y}`],
       maxzoom: MAX_TILE_ZOOM,
     },
+    oceans: { type: 'geojson', data: `${STAND_IN_URL}/oceans.json` },
     [LINES_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
   },
   layers: [
     { id: 'land', type: 'background', paint: { 'background-color': getColor('land') } },
+    {
+      id: 'oceans',
+      type: 'fill',
+      source: 'oceans',
+      maxzoom: 7,
+      paint: { 'fill-color': getColor('water') },
+    },
     createFillLayer('park', 'park'),
     createFillLayer('water', 'water'),
     createLineLayer('waterway', 'water', [0.5, 3, 20]),
