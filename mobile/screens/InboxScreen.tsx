@@ -1,12 +1,14 @@
-import type { ThreadStatus } from '@pedalane/core';
+import { threadStatusSchema, type ThreadStatus } from '@pedalane/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { InboxCard } from '@/components/moderation/InboxCard';
-import { InboxTabs } from '@/components/moderation/InboxTabs';
 import { PagedList } from '@/components/moderation/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { GUTTER, spacing } from '@/constants/layout';
 import { useInbox } from '@/lib/hooks/useInbox';
 import { t } from '@/lib/i18n';
 
@@ -17,7 +19,16 @@ export function InboxScreen(): ReactNode {
 
   return (
     <Page title={t('moderation.inbox.title')}>
-      <InboxTabs selectedStatus={status} onSelect={setStatus} />
+      <SegmentedControl
+        label={t('moderation.inbox.filter')}
+        options={threadStatusSchema.options.map((value) => ({
+          value,
+          label: t(`moderation.inbox.${value}.label`),
+        }))}
+        selectedValue={status}
+        onSelect={setStatus}
+        style={styles.filter}
+      />
       <PagedList
         key={status}
         query={query}
@@ -38,3 +49,7 @@ export function InboxScreen(): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: GUTTER, marginVertical: spacing.sm },
+});

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ButtonAction } from '@/components/ui/ActionButton';
 import { FloatingNotice } from '@/components/ui/Notice';
 import { GUTTER, spacing } from '@/constants/layout';
+import { useShowPointOnMap } from '@/lib/hooks/useShowPointOnMap';
 import { t } from '@/lib/i18n';
 import type { DecisionOutcome } from '@/lib/moderation/decisionOutcome';
 
@@ -15,23 +14,19 @@ interface OutcomeNoticeProps {
 }
 
 export function OutcomeNotice({ outcome, onDismiss }: OutcomeNoticeProps): ReactNode {
-  const navigation = useNavigation();
+  const { action, name, pointId } = outcome;
+  const showPointOnMap = useShowPointOnMap();
   const insets = useSafeAreaInsets();
-
-  function createMapAction(pointId: string): ButtonAction {
-    return {
-      label: t('contributions.showOnMap'),
-      onPress: () =>
-        navigation.navigate('Tabs', { screen: 'Map', params: { pointId } }, { pop: true }),
-    };
-  }
+  const mapAction = pointId
+    ? { label: t('contributions.showOnMap'), onPress: () => showPointOnMap(pointId) }
+    : undefined;
 
   return (
     <FloatingNotice
       icon="check"
-      title={t(`moderation.outcome.${outcome.action}.title`)}
-      message={t(`moderation.outcome.${outcome.action}.message`, { name: outcome.name })}
-      action={outcome.pointId ? createMapAction(outcome.pointId) : undefined}
+      title={t(`moderation.outcome.${action}.title`)}
+      message={t(`moderation.outcome.${action}.message`, { name })}
+      action={mapAction}
       onDismiss={onDismiss}
       style={[styles.notice, { bottom: insets.bottom + spacing.smd }]}
     />

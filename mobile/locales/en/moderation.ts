@@ -136,6 +136,7 @@ export const moderation = {
   },
   inbox: {
     title: 'Team inbox',
+    filter: 'Conversations to show',
     guest: 'Guest',
     answer: 'Write an answer',
     deletedTitle: 'The sender deleted this conversation',
