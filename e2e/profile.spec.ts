@@ -1,7 +1,13 @@
 import { expect, NEARBY_POINTS, test } from './fixtures';
 import { getMarker } from './harness/map';
 import { getField, openPlanner } from './harness/planner';
-import { getVisibleText, openProfile, openProfileRow, pressButton } from './harness/profile';
+import {
+  getTextField,
+  getVisibleText,
+  openProfile,
+  openProfileRow,
+  pressButton,
+} from './harness/profile';
 import { completeSignIn, storeSession } from './harness/signIn';
 
 test('saves a point after sign-in, and offers it in the planner', async ({
@@ -36,6 +42,19 @@ test('stores the units with the account', async ({ page, phone, createAccount })
   await expect
     .poll(async () => (await account.api.get('/me')).json())
     .toMatchObject({ units: 'mi' });
+});
+
+test('keeps a changed name once the server has it', async ({ page, phone, createAccount }) => {
+  await storeSession(page, await createAccount());
+  await phone.launchApp();
+  await openProfileRow(page, 'Change your name');
+
+  await getTextField(page, 'Name').fill('Alex Stone');
+  await pressButton(page, 'Save changes');
+
+  await page.getByRole('heading', { name: 'Profile' }).waitFor();
+  await expect(getVisibleText(page, 'Waiting to send')).toBeHidden();
+  await expect(getVisibleText(page, 'Alex Stone')).toBeVisible();
 });
 
 test('deletes the account after a confirmation', async ({ page, phone, createAccount }) => {

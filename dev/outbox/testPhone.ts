@@ -41,7 +41,7 @@ export async function launchPhone(
   client.defaults.adapter = network.holdRequest;
   authorizeRequests(client, sessionStore);
   const outbox = createOutbox(
-    { store, client, sessionStore, connectivity, refreshList: () => Promise.resolve() },
+    { store, client, sessionStore, connectivity, refreshData: () => Promise.resolve() },
     randomUUID,
   );
   const stopSending = outbox.startSending();

@@ -91,3 +91,14 @@ test('unsent contributions', async ({ page, phone, captureScreen }) => {
   await pressButton(page, 'See the existing point');
   await captureScreen('contributions-duplicate');
 });
+
+test('request states', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp();
+  const heldRoute = new Promise((resolve) => void page.route('**/submissions', resolve));
+  await openProfileRow(page, 'My Contributions');
+  await captureScreen('contributions-loading');
+
+  await (await heldRoute).fulfill({ status: 502 });
+  await getVisibleText(page, 'This could not be loaded').waitFor();
+  await captureScreen('contributions-error');
+});

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { refreshAccountList } from '@/lib/hooks/useAccountList';
+import { refreshAccountData } from '@/lib/hooks/useAccountList';
 import { createOutbox, type Outbox } from '@/lib/outbox/outbox';
 import type { OutboxItem, WriteKind, WriteOfKind } from '@/lib/outbox/outboxItem';
 import { outboxEntry } from '@/lib/outbox/outboxStore';
@@ -29,7 +29,7 @@ export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
         client,
         sessionStore,
         connectivity,
-        refreshList: (kind) => refreshAccountList(queryClient, kind, sessionStore.getUserId()),
+        refreshData: (kind) => refreshAccountData(queryClient, kind, sessionStore.getUserId()),
       },
       randomUUID,
     ),

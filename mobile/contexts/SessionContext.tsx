@@ -21,6 +21,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 /** The first element of each query key whose data is cleared when the user changes. */
 export const ACCOUNT_QUERY_SCOPE = 'account';
+export const USER_QUERY_SCOPE = 'signedInUser';
 
 const SessionContext = createContext<SessionStore | null>(null);
 
@@ -77,7 +78,7 @@ function SessionSync(): ReactNode {
   }, [queryClient, userId]);
 
   useQuery({
-    queryKey: ['userRefresh', userId],
+    queryKey: [USER_QUERY_SCOPE, userId],
     enabled: userId !== undefined,
     queryFn: async ({ signal }) => {
       await sessionStore.updateUser(await fetchUser(client, signal));

@@ -1,27 +1,31 @@
 import { DISPLAY_NAME_LENGTH, userUpdateSchema } from '@pedalane/core';
-import { useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { FormPage } from '@/components/forms/FormPage';
 import { TextField } from '@/components/forms/TextField';
 import { useValidatedForm } from '@/components/forms/useValidatedForm';
-import { useSignedInUser } from '@/contexts/SessionContext';
-import { useAccountActions } from '@/lib/hooks/useAccountActions';
+import { useOutboxForm } from '@/lib/hooks/useOutboxForm';
 import { t } from '@/lib/i18n';
+import { createProfileRecord } from '@/lib/outbox/outboxItem';
 
 const nameFormSchema = userUpdateSchema.pick({ displayName: true }).required();
 
-export function DisplayNameScreen(): ReactNode {
-  const navigation = useNavigation();
-  const user = useSignedInUser();
-  const { setDisplayName } = useAccountActions();
+export function DisplayNameScreen({
+  route,
+}: StaticScreenProps<{ displayName: string }>): ReactNode {
+  const { displayName } = route.params;
+  const { submitWrite, revertWrite } = useOutboxForm({
+    editedRecord: createProfileRecord('displayName', displayName),
+    requiresSignIn: true,
+  });
 
   const form = useValidatedForm({
     schema: nameFormSchema,
-    initialValues: { displayName: user?.displayName ?? '' },
-    onSubmit: async ({ displayName }) => {
-      await setDisplayName(displayName);
-      if (navigation.isFocused()) navigation.goBack();
+    initialValues: { displayName },
+    onSubmit: async (body) => {
+      const refusal = await submitWrite({ kind: 'profile', body });
+      form.setStatus(refusal?.message);
     },
   });
 
@@ -30,6 +34,7 @@ export function DisplayNameScreen(): ReactNode {
       form={form}
       title={t('account.name.title')}
       submitLabel={t('contributions.form.saveChanges')}
+      onDiscard={revertWrite}
     >
       <TextField
         name="displayName"

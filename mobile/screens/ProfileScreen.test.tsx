@@ -3,9 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { outboxEntry } from '@/lib/outbox/outboxStore';
 import { recentDestinationsEntry } from '@/lib/planner/recentDestinations';
+import { CREDENTIALS_KEY } from '@/lib/session/credentials';
 import {
   chooseOption,
   completeSignIn,
+  confirmAction,
   fillField,
   getRequestBodies,
   openProfile,
@@ -14,12 +16,13 @@ import {
 } from '@/test/accountActions';
 import { createSubmission, DRAFT } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
-import { createSignedInServices, createUser, SESSION_TOKEN } from '@/test/session';
+import { findRoutes, openPlanner, pressButton } from '@/test/plannerActions';
+import { mockRouteApi, mostLanesOption } from '@/test/routeFixtures';
+import { createSignedInServices, SESSION_TOKEN } from '@/test/session';
 
 async function signOut() {
   await pressButton('Sign out');
-  await pressButton('Yes, sign out');
+  await confirmAction('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
 }
 
@@ -48,6 +51,25 @@ it('prompts once for parallel 401s', async () => {
   expect(await screen.findByText('Sign in to see your contributions')).toBeOnTheScreen();
 });
 
+it('does not cover a ride with the prompt', async () => {
+  mockRouteApi([mostLanesOption]);
+  const { connectivity, tokenStore } = await openPlanner({
+    services: await createSignedInServices(),
+  });
+  await findRoutes();
+  await screen.findByRole('radio');
+  await pressButton('Start');
+  act(() => connectivity.setOnline(false));
+  mockApi.onGet('/me').reply(401);
+
+  act(() => connectivity.setOnline(true));
+
+  await waitFor(async () =>
+    expect(await tokenStore.readToken(CREDENTIALS_KEY)).not.toContain(SESSION_TOKEN),
+  );
+  expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
+});
+
 it("keeps a guest's units through a restart", async () => {
   const services = await openProfile();
   await chooseOption('Miles');
@@ -68,9 +90,8 @@ it("sends a user's units to the server", async () => {
   await waitFor(() => expect(getRequestBodies('patch', '/me')).toEqual([{ units: 'mi' }]));
 });
 
-it('shows a changed name', async () => {
-  const update = { displayName: 'Ada Stone' };
-  mockApi.onPatch('/me', update).reply(200, createUser(update));
+it('shows a changed name while it waits to be sent', async () => {
+  mockApi.onPatch('/me').reply(503);
   await openProfile(await createSignedInServices());
 
   await pressButton('Change your name');
@@ -78,6 +99,7 @@ it('shows a changed name', async () => {
   await pressButton('Save changes');
 
   expect(await screen.findByText('Ada Stone')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 });
 
 it('revokes the token of an offline sign-out when the connection returns', async () => {

@@ -20,7 +20,7 @@ import { openMapTab, RIDER_POSITION, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
 import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
-import { createSignedInServices } from '@/test/session';
+import { createSignedInServices, createUser } from '@/test/session';
 
 const nearbyPosition = offsetPosition(RIDER_POSITION, { eastM: 20 });
 const duplicateRefusal = {
@@ -143,6 +143,21 @@ it('removes a refused point from the outbox when the form is discarded', async (
 
   await screen.findByRole('button', { name: 'Locate me' });
   expect(await AsyncStorage.getItem(outboxEntry.key)).toBe('[]');
+});
+
+it("deletes the signed-out owner's item when the form is discarded after a 401", async () => {
+  mockApi.onPost('/submissions').reply(401);
+  await submitRepairPoint(await createSignedInServices());
+  await screen.findByText(/^You were signed out/);
+  await pressButton('Back');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await screen.findByRole('button', { name: 'Locate me' });
+  expect(JSON.parse(await AsyncStorage.getItem(outboxEntry.key))).toMatchObject([
+    { userId: createUser().id, isDeleted: true },
+  ]);
 });
 
 it('stays open and sends nothing when the phone cannot store the point', async () => {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import {
   completeSignIn,
+  confirmAction,
   fillField,
   getRequestBodies,
   openProfile,
@@ -42,7 +43,7 @@ async function sendMessage({ subject, text } = MESSAGE) {
   await pressButton('New message');
   await fillField('Subject', subject);
   await fillField('Message', text);
-  await pressButton('Send');
+  await confirmAction('Send');
 }
 
 it('refuses a message of fewer than 10 characters', async () => {
@@ -144,7 +145,7 @@ describe('an answered thread', () => {
 
   async function sendReply() {
     await fillField('Write a reply', 'Thanks');
-    await pressButton('Send');
+    await confirmAction('Send');
   }
 
   it('takes a reply', async () => {
@@ -175,7 +176,7 @@ describe('an answered thread', () => {
     });
 
     await pressButton('Delete conversation');
-    await pressButton('Yes, delete');
+    await confirmAction('Yes, delete');
 
     expect(await screen.findByText('Talk to the team')).toBeOnTheScreen();
     await waitFor(() => expect(threads).toEqual([]));

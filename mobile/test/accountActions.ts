@@ -58,9 +58,18 @@ export async function fillField(label: string, text: string): Promise<void> {
   await act(() => Promise.resolve(fireEvent.changeText(field, text)));
 }
 
-export async function chooseOption(name: string): Promise<void> {
-  const option = await screen.findByRole('radio', { name });
-  await act(() => Promise.resolve(fireEvent.press(option)));
+async function pressAndFlush(role: 'button' | 'radio', name: string): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(() => Promise.resolve(fireEvent.press(control)));
+}
+
+export function chooseOption(name: string): Promise<void> {
+  return pressAndFlush('radio', name);
+}
+
+/** Presses a button whose handler updates state after an `await`. */
+export function confirmAction(name: string): Promise<void> {
+  return pressAndFlush('button', name);
 }
 
 export async function openProfile(services?: FakeServices): Promise<FakeServices> {

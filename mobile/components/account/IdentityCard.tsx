@@ -2,21 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { EntryStatus } from '@/components/outbox/EntryStatus';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListSection } from '@/components/ui/ListSection';
 import { spacing } from '@/constants/layout';
+import { useOutboxItems } from '@/contexts/OutboxContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { t } from '@/lib/i18n';
 import type { SessionUser } from '@/lib/session/credentials';
 
 const AVATAR_SIZE = 56;
 
-export function UserCard({ user: { displayName, email } }: { user: SessionUser }): ReactNode {
+export function UserCard({ user }: { user: SessionUser }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
+  const nameItem = useOutboxItems(['profile']).find(({ write }) => write.body.displayName);
+  const displayName = nameItem?.write.body.displayName ?? user.displayName;
+
   return (
     <ListSection isPadded>
       <View style={styles.row}>
@@ -35,13 +40,18 @@ export function UserCard({ user: { displayName, email } }: { user: SessionUser }
             numberOfLines={1}
             ellipsizeMode="middle"
           >
-            {email}
+            {user.email}
           </AppText>
+          {nameItem && (
+            <View style={styles.status}>
+              <EntryStatus item={nameItem} />
+            </View>
+          )}
         </View>
         <IconButton
           icon="pencil-outline"
           label={t('account.name.edit')}
-          onPress={() => navigation.navigate('DisplayName')}
+          onPress={() => navigation.navigate('DisplayName', { displayName })}
           style={styles.editButton}
         />
       </View>
@@ -92,5 +102,6 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     backgroundColor: colors.accentFill,
   },
   texts: { flex: 1 },
+  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
   editButton: { marginHorizontal: -spacing.sm },
 }));

@@ -4,7 +4,6 @@ import type {
   SessionRequest,
   SessionResponse,
   User,
-  UserUpdate,
 } from '@pedalane/core';
 import type { AxiosInstance } from 'axios';
 
@@ -31,10 +30,6 @@ export async function revokeToken(client: AxiosInstance, token: string): Promise
 
 export async function fetchUser(client: AxiosInstance, signal?: AbortSignal): Promise<User> {
   return (await client.get<User>('/me', { signal })).data;
-}
-
-export async function patchUser(client: AxiosInstance, update: UserUpdate): Promise<User> {
-  return (await client.patch<User>('/me', update)).data;
 }
 
 export async function deleteUser(client: AxiosInstance): Promise<void> {

@@ -4,8 +4,8 @@ import { useHttpClient } from '@/contexts/ApiContext';
 import { useLocalStore } from '@/contexts/LocalStoreContext';
 import { useOutbox } from '@/contexts/OutboxContext';
 import { useSessionStore } from '@/contexts/SessionContext';
-import { createSession, deleteUser, patchUser, requestSignInCode } from '@/lib/api/account';
-import { createRecord } from '@/lib/outbox/outboxItem';
+import { createSession, deleteUser, requestSignInCode } from '@/lib/api/account';
+import { createProfileRecord } from '@/lib/outbox/outboxItem';
 import { recentDestinationsEntry } from '@/lib/planner/recentDestinations';
 
 import { distanceUnitsEntry, useDistanceUnits } from './useDistanceUnits';
@@ -15,7 +15,6 @@ interface AccountActions {
   /** A new account takes the phone's units, and the phone takes those of an existing account. */
   signIn: (email: string, code: string) => Promise<void>;
   signOut: () => Promise<void>;
-  setDisplayName: (displayName: string) => Promise<void>;
   setUnits: (units: Units) => Promise<void>;
   deleteAccount: (userId: string) => Promise<void>;
 }
@@ -36,13 +35,9 @@ export function useAccountActions(): AccountActions {
       await sessionStore.startSession(session);
     },
     signOut: sessionStore.endSession,
-    setDisplayName: async (displayName) => {
-      await sessionStore.updateUser(await patchUser(client, { displayName }));
-    },
     setUnits: async (units) => {
       await store.updateValue(distanceUnitsEntry, () => units);
-      const userId = sessionStore.getUserId();
-      if (userId) await outbox.saveRecord(createRecord(userId, { kind: 'units', body: { units } }));
+      if (sessionStore.getUserId()) await outbox.saveRecord(createProfileRecord('units', units));
     },
     deleteAccount: async (userId) => {
       await deleteUser(client);

@@ -2,12 +2,12 @@ import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react
 import type { AxiosInstance } from 'axios';
 
 import { useHttpClient } from '@/contexts/ApiContext';
-import { ACCOUNT_QUERY_SCOPE, useSignedInUser } from '@/contexts/SessionContext';
+import { ACCOUNT_QUERY_SCOPE, USER_QUERY_SCOPE, useSignedInUser } from '@/contexts/SessionContext';
 import type { WriteKind } from '@/lib/outbox/outboxItem';
 
 type ListName = 'contributions' | 'threads' | 'savedPoints';
 
-const listNames: Record<Exclude<WriteKind, 'units'>, ListName> = {
+const listNames: Record<Exclude<WriteKind, 'profile'>, ListName> = {
   submission: 'contributions',
   report: 'contributions',
   thread: 'threads',
@@ -38,14 +38,15 @@ export function useAccountList<Resource>(
   });
 }
 
-export async function refreshAccountList(
+/** Reloads the data that a write of `kind` changes, also while no screen shows it. */
+export async function refreshAccountData(
   queryClient: QueryClient,
   kind: WriteKind,
   userId: string | null,
 ): Promise<void> {
-  if (kind === 'units') return;
+  const scope = kind === 'profile' ? [USER_QUERY_SCOPE] : [ACCOUNT_QUERY_SCOPE, listNames[kind]];
   await queryClient.invalidateQueries({
-    queryKey: [ACCOUNT_QUERY_SCOPE, listNames[kind], userId],
+    queryKey: [...scope, userId],
     refetchType: 'all',
   });
 }

@@ -41,7 +41,7 @@ export function useOutboxForm({
   async function storeWrite(write: OutboxWrite): Promise<OutboxRecord> {
     const previousRecord = submittedRecord.current ?? editedRecord;
     if (!previousRecord) return outbox.addRecord(write);
-    const record = { ...previousRecord, write };
+    const record = { ...previousRecord, write, userId: sessionStore.getUserId() };
     await outbox.saveRecord(record);
     return record;
   }
@@ -54,7 +54,8 @@ export function useOutboxForm({
     }
 
     const record = await storeWrite(write);
-    submittedRecord.current = record;
+    // After a 401 the item still belongs to `userId`, who is no longer signed in.
+    submittedRecord.current = { ...record, userId };
     await waitWithTimeout(outbox.flushItems(), RESPONSE_TIMEOUT_MS);
 
     const refusal = outbox.findItem(record)?.refusal;
@@ -69,7 +70,7 @@ export function useOutboxForm({
     if (!submittedRecord.current) return;
     if (!editedRecord) await outbox.deleteRecord(submittedRecord.current);
     else if (initialItem) await outbox.saveRecord(initialItem);
-    else await outbox.discardChange(editedRecord);
+    else await outbox.discardChange(submittedRecord.current);
   }
 
   return { submitWrite, revertWrite };

@@ -2,7 +2,7 @@ import { isSameResource, type OutboxItem, type OutboxRecord, type OutboxWrite } 
 import { createOutboxSender, type OutboxSender, type SenderDependencies } from './outboxSender';
 import { outboxEntry, updateItems } from './outboxStore';
 
-/** Acts for the user who is signed in at the call. A promise resolves once the change is stored. */
+/** The promise of a change resolves once the change is stored, before it is sent. */
 export interface Outbox extends OutboxSender {
   findItem: (record: OutboxRecord) => OutboxItem | undefined;
   addRecord: (write: OutboxWrite) => Promise<OutboxRecord>;
@@ -19,10 +19,15 @@ export function createOutbox(dependencies: SenderDependencies, generateId: () =>
   const { store, sessionStore } = dependencies;
   const sender = createOutboxSender(dependencies);
 
-  function createItem({ key, resourceId, write }: OutboxRecord): OutboxItem {
+  function getOwnerId({ userId = sessionStore.getUserId() }: OutboxRecord): string | null {
+    return userId;
+  }
+
+  function createItem(record: OutboxRecord): OutboxItem {
+    const { key, resourceId, write } = record;
     return {
       id: generateId(),
-      userId: sessionStore.getUserId(),
+      userId: getOwnerId(record),
       key,
       resourceId,
       write,
@@ -35,7 +40,7 @@ export function createOutbox(dependencies: SenderDependencies, generateId: () =>
   }
 
   function createMatcher(record: OutboxRecord): (item: OutboxItem) => boolean {
-    const userId = sessionStore.getUserId();
+    const userId = getOwnerId(record);
     return (item) => item.userId === userId && isSameResource(item, record);
   }
 
@@ -62,9 +67,10 @@ export function createOutbox(dependencies: SenderDependencies, generateId: () =>
     ...sender,
     findItem: (record) => store.getValue(outboxEntry).find(createMatcher(record)),
     addRecord: async (write) => {
-      const item = createItem({ key: generateId(), resourceId: null, write });
+      const record = { key: generateId(), resourceId: null, write };
+      const item = createItem(record);
       await updateAndFlush((items) => [...items, item]);
-      return item;
+      return record;
     },
     saveRecord: (record) => queueChange(record, { isDeleted: false }),
     deleteRecord: (record) => queueChange(record, { isDeleted: true }),

@@ -5,7 +5,7 @@ import type {
   ReportRequest,
   SubmissionRequest,
   ThreadRequest,
-  Units,
+  UserUpdate,
 } from '@pedalane/core';
 
 export type OutboxWrite =
@@ -14,7 +14,7 @@ export type OutboxWrite =
   | { kind: 'thread'; body: ThreadRequest }
   | { kind: 'reply'; body: ReplyRequest; threadId: string }
   | { kind: 'savedPoint'; body?: undefined; point: Point }
-  | { kind: 'units'; body: { units: Units } };
+  | { kind: 'profile'; body: UserUpdate };
 
 export type WriteKind = OutboxWrite['kind'];
 export type WriteOfKind<Kind extends WriteKind> = Extract<OutboxWrite, { kind: Kind }>;
@@ -26,12 +26,13 @@ export interface OutboxRecord<Write = OutboxWrite> {
   /** Null until the server has answered the POST. */
   resourceId: string | null;
   write: Write;
+  /** The owner, or null for a guest. The default is whoever is signed in. */
+  userId?: string | null;
 }
 
 export interface OutboxItem<Write = OutboxWrite> extends OutboxRecord<Write> {
   /** Unique on the phone, whereas two users can have the same `key`. */
   id: string;
-  /** Null for a guest. */
   userId: string | null;
   isDeleted: boolean;
   /** Increases with each edit and deletion. */
@@ -46,6 +47,14 @@ export interface OutboxItem<Write = OutboxWrite> extends OutboxRecord<Write> {
 /** Returns the record of a resource whose id is known. */
 export function createRecord<Write>(resourceId: string, write: Write): OutboxRecord<Write> {
   return { key: resourceId, resourceId, write };
+}
+
+/** Returns the record of one field of the user. The field's name serves as its id. */
+export function createProfileRecord<Field extends keyof UserUpdate>(
+  field: Field,
+  value: UserUpdate[Field],
+): OutboxRecord {
+  return createRecord(field, { kind: 'profile', body: { [field]: value } });
 }
 
 export function isSameResource(first: OutboxRecord, second: OutboxRecord): boolean {

@@ -14,8 +14,8 @@ export interface SenderDependencies {
   client: AxiosInstance;
   sessionStore: SessionStore;
   connectivity: ConnectivityService;
-  /** Reloads the list that shows `kind`. A delivered item is removed once this resolves. */
-  refreshList: (kind: WriteKind) => Promise<void>;
+  /** Reloads the server's copy of `kind`. A delivered item is removed once this resolves. */
+  refreshData: (kind: WriteKind) => Promise<void>;
 }
 
 export interface OutboxSender {
@@ -30,7 +30,7 @@ export function createOutboxSender({
   client,
   sessionStore,
   connectivity,
-  refreshList,
+  refreshData,
 }: SenderDependencies): OutboxSender {
   let isStarted = false;
   let isFlushing = false;
@@ -52,7 +52,7 @@ export function createOutboxSender({
         sentRevision: current.revision,
       }));
     } else if (isDelivered(item)) {
-      await refreshList(item.write.kind);
+      await refreshData(item.write.kind);
       await updateItemById(store, item.id, (current) => (isDelivered(current) ? null : current));
     } else {
       await sendItem(item);
@@ -69,7 +69,7 @@ export function createOutboxSender({
       await updateItemById(store, item.id, (current) => ({ ...current, resourceId, sentRevision }));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await refreshList(item.write.kind);
+      await refreshData(item.write.kind);
       await updateItemById(store, item.id, (current) => applyRefusal(current, item, error));
     }
     failureCount = 0;

@@ -25,7 +25,7 @@ export async function sendRequest(
   const resourcePath = `${path}/${resourceId}`;
   if (isDeleted) await client.delete(resourcePath, { headers });
   else if (write.kind === 'savedPoint') await client.put(resourcePath, {}, { headers });
-  else if (write.kind === 'units') await client.patch(path, write.body, { headers });
+  else if (write.kind === 'profile') await client.patch(path, write.body, { headers });
   else await client.patch(resourcePath, write.body, { headers });
   return resourceId;
 }
@@ -42,7 +42,7 @@ function getPath(write: OutboxWrite): string {
       return `/threads/${write.threadId}/messages`;
     case 'savedPoint':
       return '/me/saved-points';
-    case 'units':
+    case 'profile':
       return '/me';
   }
 }

@@ -18,9 +18,9 @@ export const account = {
   },
   signIn: {
     title: 'Sign in',
-    emailQuestion: 'What is your e-mail?',
+    emailQuestion: 'Enter your e\u2011mail',
     reasons: {
-      default: 'We will send you a six-digit code. New here? The code creates your account.',
+      default: 'We will send you a code to sign in or create your account.',
       submit: 'Sign in to submit. We will send you a code, and your form stays as you left it.',
       save: 'Sign in to save this point. We will send you a six-digit code.',
       expired: 'You were signed out. Sign in again to continue; nothing you entered is lost.',
