@@ -1,5 +1,7 @@
 import { LANDMARKS, SAMPLE_TRIP, test } from '../fixtures';
+import { EMPTY_POSITION } from '../harness/map';
 import { choosePlace, findRoutes, getField, openPlanner } from '../harness/planner';
+import { editResponses, stallRequests } from '../harness/responses';
 
 test('planning a route', async ({ page, phone, captureScreen }) => {
   await phone.launchApp();
@@ -59,4 +61,49 @@ test('failures', async ({ page, phone, captureScreen }) => {
   await phone.updateSettings({ isOnline: true });
   await page.getByRole('radiogroup').waitFor();
   await captureScreen('planner-no-lanes');
+});
+
+test('searches without a result', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp({ position: EMPTY_POSITION });
+  await openPlanner(page);
+  await choosePlace(page, 'To', SAMPLE_TRIP.destination.name);
+  await findRoutes(page);
+  await page.getByText('No bicycle route found').waitFor();
+  await captureScreen('planner-no-route');
+
+  await getField(page, 'To').click();
+  await page.getByRole('searchbox').fill('Xylophone');
+  await page.getByText('No places found').waitFor();
+  await captureScreen('planner-search-empty');
+
+  await phone.updateSettings({ isOnline: false });
+  await page.getByRole('searchbox').fill('Station');
+  await page.getByRole('heading', { name: 'No connection' }).waitFor();
+  await captureScreen('planner-search-offline');
+});
+
+test('a slow route search', async ({ page, phone, captureScreen }) => {
+  await stallRequests(page, '**/routes');
+  await phone.launchApp();
+  await openPlanner(page);
+  await choosePlace(page, 'To', SAMPLE_TRIP.destination.name);
+  await findRoutes(page);
+  await captureScreen('planner-loading');
+});
+
+test('long routes with every warning', async ({ page, phone, captureScreen }) => {
+  await editResponses(page, '**/routes', ({ options }) => ({
+    options: options.map((option) => ({
+      ...option,
+      distanceM: option.distanceM * 45,
+      durationS: option.durationS * 45,
+      routeWarnings: ['stairs', 'ferry', 'dismount'],
+    })),
+  }));
+  await phone.launchApp();
+  await openPlanner(page);
+  await choosePlace(page, 'To', SAMPLE_TRIP.destination.name);
+  await findRoutes(page);
+  await page.getByRole('radiogroup').waitFor();
+  await captureScreen('planner-warnings');
 });
