@@ -93,7 +93,7 @@ describe('camera', () => {
   it('opens on the world on a first launch with location denied', async () => {
     await launchWithLocationDenied();
 
-    expect(getMapProps().cameraTarget.zoom).toBe(1);
+    expect(getMapProps().cameraTarget.zoom).toBe(2);
   });
 
   it('opens on the last viewed area with location denied', async () => {

@@ -20,6 +20,8 @@ import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 
 const SCREEN_MARGIN = spacing.sm;
 const HANDLE_AREA_HEIGHT = 21;
+/** Leaves room for a map's controls, its credit and Google's logo. */
+const DEFAULT_TOP_CLEARANCE = 140;
 /** BottomSheet runs a configuration with a `duration`, as the theme's springs have, as a timing. */
 const SPRING = { mass: 1, stiffness: 400, damping: 36, overshootClamping: true };
 
@@ -60,7 +62,7 @@ export function Sheet({
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const frameHeight = HANDLE_AREA_HEIGHT + footerHeight;
-  const maxHeight = screenHeight - (topClearance ?? insets.top + spacing.lg) - bottomMargin;
+  const maxHeight = screenHeight - (topClearance ?? insets.top + DEFAULT_TOP_CLEARANCE) - bottomMargin;
   const fullHeight = Math.min(frameHeight + contentHeight, maxHeight);
   const collapsedHeight = Math.min(frameHeight + (collapsedContentHeight ?? 0), fullHeight - 1);
   // BottomSheet finds its index by position, so the snap points must be distinct, and their count

@@ -15,7 +15,7 @@ const MIN_SELECTION_ZOOM = 15;
 export const lastCameraEntry: StoreEntry<MapCamera> = {
   key: 'mapCamera.v1',
   schema: z.object({ center: positionSchema, zoom: z.number() }),
-  defaultValue: { center: { lat: 25, lng: 0 }, zoom: 1 },
+  defaultValue: { center: { lat: 25, lng: 0 }, zoom: 2 },
 };
 
 interface MapCameraControl {
