@@ -11,13 +11,13 @@
 
 /**
  * Without motor traffic and with one road class, Valhalla adds no costs of its own at junctions.
- * Below tertiary it prunes dead ends, and so misses the only link between two small networks.
+ * In a lower class, it would prune the only link between two small networks as a dead end.
  */
-const STREET_TAGS = { highway: 'tertiary', motor_vehicle: 'no' };
+const STREET_TAGS = { highway: 'secondary', motor_vehicle: 'no' };
 /** Valhalla reads a way that is open to bicycles alone as a cycleway, which has no stress. */
 const CYCLEWAY_TAGS = { ...STREET_TAGS, foot: 'no' };
 /** `cycleway=track` keeps the cost near a cycleway's while the penalty is 0. */
-const ROAD_TAGS = { ...STREET_TAGS, cycleway: 'track', maxspeed: '75' };
+const ROAD_TAGS = { ...STREET_TAGS, cycleway: 'track', maxspeed: '65' };
 const PENALTY_TAGS = { bicycle: 'use_sidepath' };
 
 export const COST_CLASS_TAGS = {
@@ -27,15 +27,17 @@ export const COST_CLASS_TAGS = {
   /** A cycleway, because on a road Valhalla counts only the exits that are open to cars. */
   roundabout: { ...CYCLEWAY_TAGS, ...PENALTY_TAGS },
   noLane: { ...ROAD_TAGS, ...PENALTY_TAGS },
-  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '100' },
-  /** An alley, so that `alley_penalty` prices getting off the bicycle. */
-  dismount: {
-    highway: 'service',
+  mainRoad: { ...ROAD_TAGS, ...PENALTY_TAGS, maxspeed: '90' },
+  /** An alley, so that `alley_penalty` prices entering it. Its class lets Valhalla skip dead ends. */
+  serviceRoad: {
+    ...ROAD_TAGS,
+    ...PENALTY_TAGS,
+    highway: 'unclassified',
     service: 'alley',
-    motor_vehicle: 'no',
-    bicycle: 'dismount',
-    maxspeed: '65',
+    maxspeed: '75',
   },
+  /** `service_penalty` prices getting off the bicycle. */
+  dismount: { highway: 'service', motor_vehicle: 'no', bicycle: 'dismount', maxspeed: '65' },
 };
 export type CostClass = keyof typeof COST_CLASS_TAGS;
 
@@ -50,7 +52,8 @@ export function createCostingOptions(laneWeight: number): object {
     // The graph has no elevation.
     use_hills: 1,
     // These grow with the cost of a road without a lane, or lane-seeking would prefer them to it.
-    alley_penalty: 120 + 1200 * laneWeight,
+    alley_penalty: 40 + 160 * laneWeight,
+    service_penalty: 120 + 1200 * laneWeight,
     steps_factor: 8 + 24 * laneWeight,
     use_ferry: 0.49 - 0.1 * laneWeight,
   };

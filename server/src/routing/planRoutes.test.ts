@@ -48,6 +48,16 @@ describe('endpoints', () => {
     expect(hasVertex(option, town, [500, 0])).toBe(true);
   });
 
+  it('keeps the destination when it moves an origin beside an isolated way', async () => {
+    const town = createTown();
+    town.addWay(parseOffsets('450,30 550,30'), { highway: 'service' });
+    town.addWay(parseOffsets('3000,1500 2000,200'), STREET);
+
+    const option = await planOnlyOption(town, { from: [500, 30], to: [2000, 200] });
+
+    expect(hasVertex(option, town, [2000, 200])).toBe(true);
+  });
+
   it('does not start on the stairs beside the origin', async () => {
     const town = createTown();
     town.addWay(parseOffsets('1000,0 1000,40'), { highway: 'steps' });
@@ -55,6 +65,19 @@ describe('endpoints', () => {
     const { routeWarnings } = await planOnlyOption(town, { from: [1002, 30], to: [3000, 3000] });
 
     expect(routeWarnings).toEqual([]);
+  });
+
+  it('plans a trip between two villages that one road joins', async () => {
+    const region = new OsmFixture(HEIDELBERG);
+    const westVillage = ['0,0 -200,0', '-200,0 -200,200', '-200,200 0,0'];
+    const road = ['0,0 500,0', '500,0 1000,0', '1000,0 1500,0'];
+    const eastVillage = ['1500,0 1700,0', '1700,0 1700,200', '1700,200 1500,0'];
+    for (const way of [...westVillage, ...road, ...eastVillage])
+      region.addWay(parseOffsets(way), STREET);
+
+    const { distanceM } = await planOnlyOption(region, { from: [-200, 50], to: [1700, 50] });
+
+    expect(distanceM).toBeCloseTo(2000, -1);
   });
 
   it('plans a trip of 30 m along one street', async () => {

@@ -92,6 +92,16 @@ describe('options', () => {
 
     expect(hasVertex(options[0], town, [1500, 600])).toBe(true);
   });
+
+  it('does not cut a corner through a car park to save 30 m', async () => {
+    const town = new OsmFixture(HEIDELBERG);
+    town.addWay(parseOffsets('-500,0 -50,0 0,0 0,50 0,500'), STREET);
+    town.addWay(parseOffsets('-50,0 0,50'), { highway: 'service', service: 'parking_aisle' });
+
+    const option = await planOnlyOption(town, { from: [-500, 0], to: [0, 500] });
+
+    expect(hasVertex(option, town, [0, 0])).toBe(true);
+  });
 });
 
 describe('durations', () => {

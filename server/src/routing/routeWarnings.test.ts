@@ -54,6 +54,28 @@ it.each([
   ]);
 });
 
+it('does not take a ferry that runs along a street without a lane', async () => {
+  const town = new OsmFixture(HEIDELBERG);
+  town.addWay(parseOffsets('-500,0 0,0 8000,0 8500,0'), STREET);
+  town.addWay(parseOffsets('0,0 100,50 7900,50 8000,0'), FERRY);
+
+  const { routeWarnings } = await planOnlyOption(town, { from: [-500, 0], to: [8500, 0] });
+
+  expect(routeWarnings).toEqual([]);
+});
+
+it('uses the tagged duration of a ferry', async () => {
+  const town = new OsmFixture(HEIDELBERG);
+  town.addWay(parseOffsets('-250,0 0,0'), STREET);
+  town.addWay(parseOffsets('0,0 10000,0'), { ...FERRY, duration: '00:20' });
+  town.addWay(parseOffsets('10000,0 10250,0'), STREET);
+
+  const { durationS } = await planOnlyOption(town, { from: [-250, 0], to: [10_250, 0] });
+
+  const [ridingMinutes, waitingMinutes, crossingMinutes] = [2, 5, 20];
+  expect(durationS / 60).toBeCloseTo(ridingMinutes + waitingMinutes + crossingMinutes, 0);
+});
+
 it('counts the wait for a ferry in the duration', async () => {
   const bridge = await planOnlyOption(createLinkedTown(CYCLE_PATH), TRIP);
 

@@ -1,4 +1,8 @@
-import type { Coordinate, MeasuredLine, RouteWarning } from '@pedalane/core';
+import type { Coordinate, MeasuredLine, RouteRequest, RouteWarning } from '@pedalane/core';
+
+export const ENDPOINTS = ['origin', 'destination'] as const;
+export type Endpoint = (typeof ENDPOINTS)[number];
+export type Trip = Pick<RouteRequest, Endpoint>;
 
 export type TravelMode = 'ride' | RouteWarning;
 export type Side = 'left' | 'right';
@@ -7,9 +11,11 @@ export type Side = 'left' | 'right';
 export interface PathSection {
   startM: number;
   name?: string;
+  /** Set where the section begins on a cycle path beside the street `name`. */
+  sidePathName?: string;
   travelMode: TravelMode;
-  /** Set where another way also leads nearly straight on from the start of the section. */
-  forkSide?: Side;
+  /** The side on which the section leaves the junction at its start, unless it goes straight on. */
+  branchSide?: Side;
   /** Set where the section runs on a roundabout. */
   roundaboutExitNumber?: number;
 }

@@ -71,8 +71,12 @@ export function createValhallaConfig(tileDirectory: string): object {
       // Bicycle searches use neither.
       hierarchy: false,
       shortcuts: false,
-      // Without a database of countries, the driving side comes from each way's tags.
-      data_processing: { use_admin_db: false, infer_internal_intersections: false },
+      data_processing: {
+        // Without a database of countries, the driving side comes from each way's tags.
+        use_admin_db: false,
+        infer_internal_intersections: false,
+        allow_alt_name: true,
+      },
     },
     // By default a search goes on past the best path, which only a graph with shortcuts needs.
     thor: { bidirectional_astar: { threshold_delta: 0 } },

@@ -1,26 +1,25 @@
 import { MAX_SNAP_DISTANCE_M, type RouteRequest } from '@pedalane/core';
 
 import { createCostingOptions } from './costModel';
+import { ENDPOINTS, type Endpoint, type Trip } from './types';
 
-export type TripEndpoints = Pick<RouteRequest, 'origin' | 'destination'>;
-
-export interface PathQuery extends TripEndpoints {
+export interface PathQuery extends Trip {
   /** From 0, which minimises time, to 1, which seeks lanes most strongly. */
   laneWeight: number;
-  /** Also considers ways beyond the nearest one, for an endpoint beside an isolated way. */
-  hasWideSnapping?: boolean;
+  /** The endpoints that may snap to a way beyond the nearest one, in case that one is isolated. */
+  movableEndpoints?: Endpoint[];
 }
 
-/** The nearest way, and the nearest one from which 12 nodes can be reached. */
-const NARROW_SNAPPING = { radius: 0, minimum_reachability: 12 };
+/** The nearest way, and the nearest one from which 50 nodes can be reached. */
+const NARROW_SNAPPING = { radius: 0, minimum_reachability: 50 };
 /** Every way in range. Valhalla charges for the distance to a way, and so prefers a near one. */
 const WIDE_SNAPPING = { radius: MAX_SNAP_DISTANCE_M, minimum_reachability: 0 };
 
 export function createRouteRequest(query: PathQuery): object {
   return {
-    locations: [query.origin, query.destination].map((endpoint) => ({
-      ...createLocation(endpoint),
-      ...(query.hasWideSnapping ? WIDE_SNAPPING : NARROW_SNAPPING),
+    locations: ENDPOINTS.map((endpoint) => ({
+      ...createLocation(query[endpoint]),
+      ...(query.movableEndpoints?.includes(endpoint) ? WIDE_SNAPPING : NARROW_SNAPPING),
     })),
     costing: 'bicycle',
     costing_options: { bicycle: createCostingOptions(query.laneWeight) },

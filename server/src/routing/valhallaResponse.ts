@@ -1,12 +1,15 @@
 import { decodePolyline, measureLine, type Coordinate, type MeasuredLine } from '@pedalane/core';
 
-import type { Path, Side, TravelMode } from './types';
+import type { Path, PathSection, Side, TravelMode } from './types';
+import { formatSidePathName } from './wayNames';
 
 interface ValhallaManeuver {
   type: number;
   begin_shape_index: number;
   travel_mode: 'bicycle' | 'pedestrian';
   street_names?: string[];
+  /** Set where the first edge has more names than the later ones. */
+  begin_street_names?: string[];
   roundabout_exit_count?: number;
   ferry?: boolean;
 }
@@ -22,10 +25,20 @@ const SHAPE_PRECISION = 6;
 const POLYLINE_UNITS_PER_DEGREE = 1e5;
 
 // Values of Maneuver.Type in Valhalla's directions.proto.
-const MANEUVER_TYPE = { slightRight: 9, slightLeft: 16, stayRight: 23, stayLeft: 24, stairs: 40 };
-const FORK_SIDES_BY_MANEUVER_TYPE: Record<number, Side> = {
+const MANEUVER_TYPE = {
+  slightRight: 9,
+  right: 10,
+  left: 15,
+  slightLeft: 16,
+  stayRight: 23,
+  stayLeft: 24,
+  stairs: 40,
+};
+const BRANCH_SIDES_BY_MANEUVER_TYPE: Record<number, Side> = {
+  [MANEUVER_TYPE.right]: 'right',
   [MANEUVER_TYPE.slightRight]: 'right',
   [MANEUVER_TYPE.stayRight]: 'right',
+  [MANEUVER_TYPE.left]: 'left',
   [MANEUVER_TYPE.slightLeft]: 'left',
   [MANEUVER_TYPE.stayLeft]: 'left',
 };
@@ -36,19 +49,29 @@ export function parsePath({ trip }: ValhallaRoute): Path {
   const line = measureLine(coords);
   const vertexDistancesM = measureVertices(coords, line);
   // The last manoeuvre is the arrival.
-  const sections = maneuvers.slice(0, -1).map((maneuver) => ({
-    startM: vertexDistancesM[maneuver.begin_shape_index] ?? line.lengthM,
-    name: maneuver.street_names?.[0],
-    travelMode: getTravelMode(maneuver),
-    forkSide: FORK_SIDES_BY_MANEUVER_TYPE[maneuver.type],
-    roundaboutExitNumber: maneuver.roundabout_exit_count,
-  }));
+  const sections = maneuvers
+    .slice(0, -1)
+    .map((maneuver) =>
+      parseSection(maneuver, vertexDistancesM[maneuver.begin_shape_index] ?? line.lengthM),
+    );
   return {
     coords,
     line,
     sections,
     distanceM: Math.round(line.lengthM),
     durationS: Math.round(trip.summary.time),
+  };
+}
+
+function parseSection(maneuver: ValhallaManeuver, startM: number): PathSection {
+  const [name, ...otherNames] = maneuver.begin_street_names ?? maneuver.street_names ?? [];
+  return {
+    startM,
+    name,
+    sidePathName: name && otherNames.find((otherName) => otherName === formatSidePathName(name)),
+    travelMode: getTravelMode(maneuver),
+    branchSide: BRANCH_SIDES_BY_MANEUVER_TYPE[maneuver.type],
+    roundaboutExitNumber: maneuver.roundabout_exit_count,
   };
 }
 

@@ -9,3 +9,8 @@ export const GENERIC_NAMES = {
 export function isProperName(name: string | undefined): boolean {
   return name !== undefined && !Object.values(GENERIC_NAMES).includes(name);
 }
+
+/** The second name of a cycle path that has taken the name of the street beside it. */
+export function formatSidePathName(streetName: string): string {
+  return `${GENERIC_NAMES.cyclePath} along ${streetName}`;
+}

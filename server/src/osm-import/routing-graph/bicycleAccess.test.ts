@@ -16,6 +16,8 @@ it.each([
   [{ highway: 'footway', access: 'yes' }, undefined],
   [{ highway: 'track', vehicle: 'agricultural; forestry' }, undefined],
   [{ highway: 'path', sac_scale: 'mountain_hiking' }, undefined],
+  [{ highway: 'path', bicycle: 'yes', 'mtb:scale': '2+' }, undefined],
+  [{ highway: 'track', smoothness: 'very_horrible' }, undefined],
   [{ highway: 'pedestrian', foot: 'private' }, undefined],
   [{ highway: 'steps', conveying: 'forward' }, undefined],
   [{ highway: 'proposed', bicycle: 'designated' }, undefined],

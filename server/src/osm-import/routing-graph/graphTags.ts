@@ -8,19 +8,18 @@ import {
 
 import { COST_CLASS_TAGS, type CostClass } from '../../routing/costModel';
 import { findDrivingSide } from '../../routing/drivingSide';
-import { GENERIC_NAMES } from '../../routing/wayNames';
+import { formatSidePathName, GENERIC_NAMES } from '../../routing/wayNames';
 import type { OsmTags } from '../types';
 import { getTravelDirection, getTravelMode, isBlockedNode } from './bicycleAccess';
 import type { GraphWay } from './graphWays';
 import { isMainRoad, isPath, isRoundabout } from './highwayTypes';
+import { classifySurface } from './surfaces';
 import type { WaySurroundings } from './waySurroundings';
 
 /** A tag whose value is undefined is omitted. */
 export type GraphTags = Partial<OsmTags>;
 
 const ONEWAY_VALUES = { forward: 'yes', backward: '-1', both: undefined };
-const ROUGH_SURFACE_PATTERN = /cobblestone|^(gravel|pebblestone|unpaved|grass_paver)$/;
-const LOOSE_SURFACE_PATTERN = /^(dirt|earth|ground|grass|mud|sand|rock|woodchips)$/;
 const MIN_BESIDE_LANE_PERCENT = 85;
 const MIN_PARTLY_BESIDE_LANE_PERCENT = 40;
 /** A shorter way stays nameless, so that a step onto it names the street to which it leads. */
@@ -39,7 +38,8 @@ export function createWayTags(way: GraphWay, surroundings: WaySurroundings): Gra
   const name = chooseName(way, line, surroundings);
   switch (travelMode) {
     case 'ferry':
-      return { route: 'ferry', name, duration: tags.duration, oneway };
+      // Without `duration` or `maxspeed`, Valhalla assumes that a river cruise outruns a bicycle.
+      return { route: 'ferry', name, duration: tags.duration, maxspeed: '10', oneway };
     case 'stairs':
       return { highway: 'steps', bicycle: 'yes' };
     case 'dismount':
@@ -47,6 +47,7 @@ export function createWayTags(way: GraphWay, surroundings: WaySurroundings): Gra
     case 'ride':
       return {
         name,
+        alt_name: findSidePathName(way, surroundings),
         oneway,
         surface: classifySurface(way),
         junction: isRoundabout(tags) && direction === 'forward' ? 'roundabout' : undefined,
@@ -72,6 +73,14 @@ function chooseName(
   return tags.highway === 'track' ? GENERIC_NAMES.track : undefined;
 }
 
+function findSidePathName(
+  { id, laneKind }: GraphWay,
+  { adjacentStreetNames }: WaySurroundings,
+): string | undefined {
+  const streetName = adjacentStreetNames.get(id);
+  return streetName && laneKind === 'path' ? formatSidePathName(streetName) : undefined;
+}
+
 function classifyCost(
   { tags, laneKind }: GraphWay,
   line: MeasuredLine,
@@ -82,16 +91,6 @@ function classifyCost(
   const { percent } = computeLaneShare(line, lanes);
   if (percent >= MIN_BESIDE_LANE_PERCENT) return 'besideLane';
   if (percent >= MIN_PARTLY_BESIDE_LANE_PERCENT) return 'partlyBesideLane';
+  if (tags.highway === 'service') return 'serviceRoad';
   return isMainRoad(tags) ? 'mainRoad' : 'noLane';
-}
-
-/** Valhalla rides these three surfaces at 100%, 80% and 60% of the cycling speed. */
-function classifySurface({ tags, laneKind }: GraphWay): 'paved' | 'compacted' | 'dirt' {
-  const { surface, highway, tracktype } = tags;
-  if (surface === undefined) {
-    const isLikelyUnpaved = highway === 'track' ? tracktype !== 'grade1' : highway === 'path';
-    return isLikelyUnpaved && laneKind !== 'path' ? 'compacted' : 'paved';
-  }
-  if (LOOSE_SURFACE_PATTERN.test(surface)) return 'dirt';
-  return ROUGH_SURFACE_PATTERN.test(surface) ? 'compacted' : 'paved';
 }

@@ -84,6 +84,32 @@ describe('turns', () => {
     expect(turns).toMatchObject([{ text: 'Turn right onto Ring Road' }]);
   });
 
+  it('names the street towards which an unnamed link leads', async () => {
+    const town = createTown();
+    town.addWay(parseOffsets('0,0 35,0'), CYCLE_PATH);
+    town.addWay(parseOffsets('35,-200 35,0 35,300'), { ...STREET, name: 'Mill Lane' });
+
+    const turns = await planTurns(town, [35, 300]);
+
+    expect(turns).toMatchObject([
+      { text: 'Turn right towards Mill Lane' },
+      { text: 'Turn left onto Mill Lane' },
+    ]);
+  });
+
+  it.each([
+    ['Keep right', '0,0 12,40 12,600'],
+    ['Turn right', '0,0 12,0 12,600'],
+  ])('says "%s" where the route leaves a street for its cycle path', async (phrase, offsets) => {
+    const town = createTown();
+    town.addWay(parseOffsets('0,0 0,600'), { ...STREET, name: 'South Street' });
+    town.addWay(parseOffsets(offsets), CYCLE_PATH);
+
+    const turns = await planTurns(town, [12, 600]);
+
+    expect(turns).toMatchObject([{ text: `${phrase} onto the cycle path along South Street` }]);
+  });
+
   it('keeps punctuation and non-Latin letters in a name', async () => {
     const town = createTown();
     town.addWay(parseOffsets('0,0 200,0'), { ...STREET, name: 'Арбат, "A=1" @ 100%' });
@@ -111,6 +137,15 @@ describe('an offset at a crossing', () => {
     const turns = await planTurns(createCrossing(offsetM, name), [offsetM, 300]);
 
     expect(turns.map(({ text }) => text)).toEqual(expectedTexts);
+  });
+
+  it('of 8 m in a cycle path gives no step', async () => {
+    const town = new OsmFixture(HEIDELBERG);
+    town.addWay([ORIGIN, [0, 0]], CYCLE_PATH);
+    town.addWay(parseOffsets('-200,0 0,0 8,0 200,0'), { ...STREET, name: 'High Street' });
+    town.addWay(parseOffsets('8,0 8,300'), CYCLE_PATH);
+
+    expect(await planTurns(town, [8, 300])).toEqual([]);
   });
 });
 

@@ -44,9 +44,17 @@ export function describeManeuver(maneuver: Maneuver, position: Position): Instru
 
   const turn = describeTurn(maneuver);
   if (from.travelMode !== to.travelMode) return describeModeChange(to, turn);
-  if (from.name !== to.name || turn.maneuverType === 'straight')
-    return { ...turn, text: appendName(turn.text, 'onto', to.name) };
-  return isProperName(to.name) ? { ...turn, text: `${turn.text} to stay on ${to.name}` } : turn;
+  return { ...turn, text: appendTarget(turn, maneuver) };
+}
+
+function appendTarget(
+  { text, maneuverType }: Instruction,
+  { from, to, upcomingName }: Maneuver,
+): string {
+  if (!to.name) return appendName(text, 'towards', upcomingName);
+  if (from.name !== to.name || maneuverType === 'straight') return `${text} onto ${to.name}`;
+  if (to.sidePathName) return `${text} onto ${to.sidePathName}`;
+  return isProperName(to.name) ? `${text} to stay on ${to.name}` : text;
 }
 
 function describeRoundabout(exitNumber: number, to: PathSection, position: Position): Instruction {
@@ -74,16 +82,16 @@ function describeModeChange({ name, travelMode }: PathSection, turn: Instruction
   }
 }
 
-function describeTurn({ turnAngleDeg, forkSide, offsetSide }: Maneuver): Instruction {
+function describeTurn({ turnAngleDeg, branchSide, offsetSide }: Maneuver): Instruction {
   const maneuverType = classifyTurn(turnAngleDeg);
   if (maneuverType === 'straight' && offsetSide) {
     const text = offsetSide === 'left' ? 'Turn left, then right' : 'Turn right, then left';
     return { text, maneuverType: offsetSide };
   }
-  if (maneuverType === 'straight' && forkSide) {
+  if (maneuverType === 'straight' && branchSide) {
     return {
-      text: `Keep ${forkSide}`,
-      maneuverType: forkSide === 'left' ? 'slightLeft' : 'slightRight',
+      text: `Keep ${branchSide}`,
+      maneuverType: branchSide === 'left' ? 'slightLeft' : 'slightRight',
     };
   }
   return { text: TURN_PHRASES[maneuverType], maneuverType };

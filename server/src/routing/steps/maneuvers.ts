@@ -6,7 +6,7 @@ import {
 } from '@pedalane/core';
 
 import type { Path, PathSection, Side } from '../types';
-import { isProperName } from '../wayNames';
+import { GENERIC_NAMES, isProperName } from '../wayNames';
 
 /** Turns that begin within this distance of the first one are one manoeuvre. */
 const MERGE_DISTANCE_M = 22;
@@ -17,13 +17,15 @@ const MIN_OFFSET_M = 14;
 export const MIN_TURN_ANGLE_DEG = 30;
 /** A new name on a straight course gets a step only if it lasts this long. */
 const MIN_RENAMED_LENGTH_M = 100;
+/** A step onto a nameless way up to this length names the street to which it leads. */
+const MAX_LINK_LENGTH_M = 150;
 
 /** A change from one section to a later one. It ends at `to.startM`. */
 interface Transition {
   startM: number;
   from: PathSection;
   to: PathSection;
-  forkSide?: Side;
+  branchSide?: Side;
   roundaboutExitNumber?: number;
 }
 
@@ -32,6 +34,8 @@ export interface Maneuver extends Transition {
   turnAngleDeg: number;
   /** Set where the manoeuvre ends well to one side of the course on which it began. */
   offsetSide?: Side;
+  /** Set where `to` is a short nameless link to a named street. */
+  upcomingName?: string;
 }
 
 /** Returns the manoeuvres between origin and destination for which the rider needs a step. */
@@ -39,16 +43,22 @@ export function findManeuvers({ line, sections }: Path): Maneuver[] {
   const maneuvers = mergeSections(sections).map((transition) =>
     measureTransition(transition, line),
   );
+  const announcedManeuvers: Maneuver[] = [];
   let announcedName = sections[0]?.name;
-  return maneuvers.filter((maneuver, index) => {
+  for (const [index, maneuver] of maneuvers.entries()) {
     const { name } = maneuver.to;
-    const lengthM = (maneuvers[index + 1]?.startM ?? line.lengthM) - maneuver.startM;
+    const next = maneuvers[index + 1];
+    const lengthM = (next?.startM ?? line.lengthM) - maneuver.startM;
     const isRenamed =
       isProperName(name) && name !== announcedName && lengthM >= MIN_RENAMED_LENGTH_M;
-    if (!isRenamed && !requiresAction(maneuver)) return false;
-    announcedName = name;
-    return true;
-  });
+    if (!isRenamed && !requiresAction(maneuver)) continue;
+
+    const isLink = !name && lengthM <= MAX_LINK_LENGTH_M && isProperName(next?.to.name);
+    const upcomingName = isLink ? next?.to.name : undefined;
+    announcedManeuvers.push({ ...maneuver, upcomingName });
+    announcedName = name ?? upcomingName;
+  }
+  return announcedManeuvers;
 }
 
 function mergeSections(sections: PathSection[]): Transition[] {
@@ -56,16 +66,26 @@ function mergeSections(sections: PathSection[]): Transition[] {
   for (const [index, to] of sections.entries()) {
     const from = sections[index - 1];
     if (!from) continue;
-    const { startM, forkSide, roundaboutExitNumber } = to;
-    const next = { startM, from, to, forkSide, roundaboutExitNumber };
+    const { startM, branchSide, roundaboutExitNumber } = to;
+    const next = { startM, from, to, branchSide, roundaboutExitNumber };
     const previous = transitions.at(-1);
     if (previous && canMerge(previous, next)) {
+      previous.branchSide = mergeBranchSides(previous, next);
       previous.to = to;
-      // Forking to one side and at once back again is an offset.
-      if (previous.forkSide !== forkSide) previous.forkSide = undefined;
     } else transitions.push(next);
   }
   return transitions;
+}
+
+/** Branching to one side and at once back again is an offset, unless it leaves a street for a path. */
+function mergeBranchSides(first: Transition, second: Transition): Side | undefined {
+  if (!first.branchSide || !second.branchSide) return first.branchSide ?? second.branchSide;
+  const entersPath = !isPathSection(first.from) && isPathSection(second.to);
+  return first.branchSide === second.branchSide || entersPath ? first.branchSide : undefined;
+}
+
+function isPathSection({ name, sidePathName }: PathSection): boolean {
+  return Boolean(sidePathName) || name === GENERIC_NAMES.cyclePath || name === GENERIC_NAMES.path;
 }
 
 function canMerge(first: Transition, second: Transition): boolean {
@@ -94,7 +114,7 @@ function isPlainTurn({ from, to, roundaboutExitNumber }: Transition): boolean {
 
 function requiresAction(maneuver: Maneuver): boolean {
   const isTurn = Math.abs(maneuver.turnAngleDeg) >= MIN_TURN_ANGLE_DEG;
-  return isTurn || Boolean(maneuver.forkSide ?? maneuver.offsetSide) || !isPlainTurn(maneuver);
+  return isTurn || Boolean(maneuver.branchSide ?? maneuver.offsetSide) || !isPlainTurn(maneuver);
 }
 
 /** Returns the bearing of the chord of `line` that begins at `startM` and ends by `maxEndM`. */
