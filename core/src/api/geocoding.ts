@@ -14,7 +14,11 @@ export type ReverseResponse = z.infer<typeof reverseResponseSchema>;
 
 export const geocodeQuerySchema = reverseQuerySchema
   .partial()
-  .extend({ q: z.string().max(SEARCH_QUERY_LENGTH.max) });
+  .extend({ q: z.string().max(SEARCH_QUERY_LENGTH.max) })
+  .refine(
+    ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+    'lat and lng must be given together',
+  );
 
 export const resultTypeSchema = z.enum([
   'address',

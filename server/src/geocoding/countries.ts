@@ -6,6 +6,8 @@ import { splitWords } from './text/words';
 
 /** CLDR's code for an unknown region, which applies at sea. */
 const UNKNOWN_COUNTRY_CODE = 'ZZ';
+/** About 300 m, which is finer than the library's borders. */
+const CELL_SIZE_DEG = 0.003;
 
 /** Languages in everyday use beside a country's most common one. */
 const FURTHER_LANGUAGES: Record<string, string[]> = {
@@ -25,9 +27,12 @@ const FURTHER_LANGUAGES: Record<string, string[]> = {
   UA: ['ru'],
 };
 
-export function getCountryCode({ lat, lng }: Position): string {
-  return iso1A2Code([lng, lat], { level: 'territory' }) ?? UNKNOWN_COUNTRY_CODE;
-}
+/** Memoised by cell, because every candidate of every search needs it. */
+export const getCountryCode = memoize(
+  ({ lat, lng }: Position): string =>
+    iso1A2Code([lng, lat], { level: 'territory' }) ?? UNKNOWN_COUNTRY_CODE,
+  ({ lat, lng }) => `${Math.round(lat / CELL_SIZE_DEG)} ${Math.round(lng / CELL_SIZE_DEG)}`,
+);
 
 export function getCountryName(countryCode: string, language: string = 'en'): string | undefined {
   if (countryCode === UNKNOWN_COUNTRY_CODE) return undefined;
@@ -40,11 +45,9 @@ export const listLanguages = memoize((countryCode: string): string[] => {
   return [...new Set(['en', language, ...(FURTHER_LANGUAGES[countryCode] ?? [])])];
 });
 
-/** Returns the words of a country's names and codes, joined by spaces. */
-export const formatCountryWords = memoize((countryCode: string): string => {
+/** Returns the words of a country's names and codes. */
+export const listCountryWords = memoize((countryCode: string): string[] => {
   const { iso1A3, nameEn, aliases = [] } = feature(countryCode)?.properties ?? {};
   const names = listLanguages(countryCode).map((language) => getCountryName(countryCode, language));
-  return [
-    ...new Set(splitWords([countryCode, iso1A3, nameEn, ...aliases, ...names].join(' '))),
-  ].join(' ');
+  return [...new Set(splitWords([countryCode, iso1A3, nameEn, ...aliases, ...names].join(' ')))];
 });

@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize.js';
-
 import { matchWord, type WordMatch } from './ranking/matchWord';
 import { parseNumbers } from './text/houseNumbers';
 import { classifyWord, isProperName, type WordClass } from './text/wordClasses';
@@ -15,8 +13,6 @@ export interface QueryWord {
   isLast: boolean;
   /** Memoised, because the candidates of one query share most of their words. */
   matchWord: (word: string) => WordMatch | undefined;
-  /** Returns the lowest cost of a match with a word of `context`, or Infinity. */
-  matchContext: (context: string) => number;
 }
 
 export interface SearchQuery {
@@ -41,26 +37,22 @@ export function parseQuery(queryText: string): SearchQuery {
 
 function createQueryWord(text: string, index: number, texts: string[]): QueryWord {
   const isLast = index === texts.length - 1;
-  // Beside a longer name, two letters are a postal district, a state or a mistyped article.
-  const isQualifier =
-    !isLast &&
-    isProperName(text) &&
-    /^\p{Ll}{2}$/u.test(text) &&
-    texts.some((other) => other.length > 2 && isProperName(other));
-  const getMatch = memoize((word: string) => matchWord({ text, isLast }, word));
-  // One or two digits are a house number, not the start of a postcode.
-  const mustBeWhole = /^\d\d?$/.test(text);
-  const getContextCost = (word: string): number => {
-    const match = getMatch(word);
-    return match && (match.isWhole || !mustBeWhole) ? match.cost : Infinity;
-  };
+  const matches = new Map<string, WordMatch | undefined>();
   return {
     text,
-    wordClass: isQualifier ? 'qualifier' : classifyWord(text),
+    wordClass: !isLast && isShortCode(text, texts) ? 'qualifier' : classifyWord(text),
     isLast,
-    matchWord: getMatch,
-    matchContext: memoize((context: string) => Math.min(...context.split(' ').map(getContextCost))),
+    matchWord: (word) => {
+      if (!matches.has(word)) matches.set(word, matchWord({ text, isLast }, word));
+      return matches.get(word);
+    },
   };
+}
+
+/** Beside a longer name, two letters may be a postal district, a state or a mistyped article. */
+function isShortCode(text: string, texts: string[]): boolean {
+  const names = texts.filter(isProperName);
+  return /^\p{Ll}{2}$/u.test(text) && names.includes(text) && names.some((name) => name.length > 2);
 }
 
 function listPhrases(words: string[]): string[][] {

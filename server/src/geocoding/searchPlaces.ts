@@ -45,7 +45,9 @@ async function findMatches(
   return candidates.flatMap((candidate) => matchCandidate(query, candidate));
 }
 
-function isConclusive({ textCost, result }: Match, position?: Position): boolean {
+/** Tells whether a match is so good that a search for typos is needless. */
+function isConclusive({ textCost, nameBonus, result }: Match, position?: Position): boolean {
   const isNear = !position || computeDistanceM(position, result) <= MAX_CONCLUSIVE_DISTANCE_M;
-  return isNear && textCost < WORD_MATCH_COSTS.truncation;
+  const cost = result.resultType === 'address' ? textCost - nameBonus : textCost;
+  return isNear && cost < WORD_MATCH_COSTS.truncation;
 }

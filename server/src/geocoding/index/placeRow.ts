@@ -52,15 +52,15 @@ export const PLACE_VALUE_FIELDS: (keyof PlaceRow)[] = [
   'terms',
 ];
 
-export function createPlaceRows(places: Place[]): PlaceRow[] {
-  // Neighbouring places share most of their words.
+/** Returns a converter that memoises its terms, because places share most of their words. */
+export function createRowConverter(): (place: Place) => PlaceRow {
   const formatContext = memoize((name: string) => listSpellings([name]).join(' '));
   const formatNameTerms = memoize((word: string) =>
     [...listNameWordTerms(word), ...listTypoTerms(word)].join(' '),
   );
   const formatContextTerms = memoize((word: string) => listContextWordTerms(word).join(' '));
 
-  return places.map(({ alternativeNames, contextNames, numbers, ...place }) => {
+  return ({ alternativeNames, contextNames, numbers, ...place }) => {
     const spellings = listSpellings([place.label, ...alternativeNames]);
     const wordLists = spellings.map((spelling) => spelling.split(' '));
     const contextWords = listDistinctWords(contextNames.map(formatContext));
@@ -75,7 +75,7 @@ export function createPlaceRows(places: Place[]): PlaceRow[] {
       ...thresholds.map(createImportanceTerm),
     ];
     return { ...place, spellings, context: contextWords.join(' '), terms: terms.join(' ') };
-  });
+  };
 }
 
 function listDistinctWords(texts: string[]): string[] {

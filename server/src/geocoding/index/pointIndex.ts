@@ -7,7 +7,7 @@ import snakeCase from 'lodash/snakeCase.js';
 
 import type { Database } from '../../database/connection';
 import { joinLabelParts } from '../labels';
-import { createPlaceRows, PLACE_VALUE_FIELDS, type Place } from './placeRow';
+import { createRowConverter, PLACE_VALUE_FIELDS, type Place } from './placeRow';
 
 const BATCH_POINT_COUNT = 2000;
 /** A point takes its town from the nearest street within this distance. */
@@ -59,9 +59,10 @@ async function replaceEntries(database: Database, pointIds: string[]): Promise<v
     left join search_places street on street.id = segment.street_id
     where points.id = any(${pointIds}) and status = 'active' and points.name <> ''
   `.execute(database);
-  const rows = createPlaceRows(points.map(convertToPlace)).map((row) =>
-    mapKeys(row, (_value, field) => snakeCase(field)),
-  );
+  const rows = points
+    .map(convertToPlace)
+    .map(createRowConverter())
+    .map((row) => mapKeys(row, (_value, field) => snakeCase(field)));
 
   const removedIds = difference(
     pointIds,

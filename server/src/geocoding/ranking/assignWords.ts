@@ -1,11 +1,8 @@
 import type { QueryWord } from '../parseQuery';
 import { classifyWord } from '../text/wordClasses';
 import { isNumber } from '../text/words';
-import { UNKNOWN_WORD_COSTS, WORD_ORDER_COST } from './costs';
+import { CONTEXT_COST, UNKNOWN_WORD_COSTS, WORD_ORDER_COST } from './costs';
 import type { WordMatch } from './matchWord';
-
-/** Returns the cost of reading `word` as a place's context, or Infinity. */
-export type GetContextCost = (word: QueryWord) => number;
 
 export interface NameAssignment extends WordMatch {
   word: QueryWord;
@@ -20,13 +17,14 @@ export type Assignment =
 export function assignWords(
   queryWords: QueryWord[],
   nameWords: string[],
-  getContextCost: GetContextCost,
+  contextWords: string[],
 ): Assignment[] {
   const usedIndexes: number[] = [];
   return queryWords.map((word) => {
     const assignment = assignToName(word, nameWords, usedIndexes);
-    const contextCost = assignment?.cost === 0 ? Infinity : getContextCost(word);
     const unknownCost = UNKNOWN_WORD_COSTS[word.wordClass];
+    const canBeContext = CONTEXT_COST < Math.min(assignment?.cost ?? Infinity, unknownCost);
+    const contextCost = canBeContext ? computeContextCost(word, contextWords) : Infinity;
     if (assignment && assignment.cost <= Math.min(contextCost, unknownCost)) {
       usedIndexes.push(assignment.nameIndex);
       return assignment;
@@ -63,4 +61,15 @@ function assignToName(
     }
   }
   return best;
+}
+
+function computeContextCost(word: QueryWord, contextWords: string[]): number {
+  // One or two digits are a house number, not the start of a postcode.
+  const mustBeWhole = isNumber(word.text) && word.text.length <= 2;
+  let lowestCost = Infinity;
+  for (const contextWord of contextWords) {
+    const match = word.matchWord(contextWord);
+    if (match && (match.isWhole || !mustBeWhole)) lowestCost = Math.min(lowestCost, match.cost);
+  }
+  return CONTEXT_COST + lowestCost;
 }

@@ -54,12 +54,26 @@ export const UNKNOWN_HOUSE_NUMBER_COST = 1.75;
 /** For any other place that lacks it. */
 export const UNKNOWN_NUMBER_COST = 2.2;
 
-/**
- * For a query that has every core word of the name; its street type and qualifiers too; or the name
- * letter for letter, with its articles and accents.
- */
-export const NAME_BONUSES = { wholeCore: 0.45, wholeName: 0.55, verbatim: 0.7 };
+/** By how much of the name the query has. */
+export const NAME_BONUSES = {
+  part: 0,
+  /** "Coit" of "Coit Tower". */
+  firstWord: 0.4,
+  /** All but the street type and the qualifiers. */
+  wholeCore: 0.45,
+  wholeName: 0.55,
+  /** Letter for letter, with articles and accents. */
+  verbatim: 0.62,
+};
+export type Completeness = keyof typeof NAME_BONUSES;
+
 /** The same beside a house number. The typed street must outrank that number on a similar street. */
-export const ADDRESS_BONUSES = { wholeCore: 0.8, wholeName: 1.9, verbatim: 2.3 };
+export const ADDRESS_BONUSES: Record<Completeness, number> = {
+  part: 0,
+  firstWord: 0.2,
+  wholeCore: 0.8,
+  wholeName: 1.9,
+  verbatim: 2.3,
+};
 /** For each typed word of an address's own postcode and district. */
 export const ADDRESS_CONTEXT_BONUS = 0.4;

@@ -1,6 +1,6 @@
 import type { GeocodeResult, ResultType } from '@pedalane/core';
 
-import { getCountryCode, formatCountryWords } from '../countries';
+import { getCountryCode, listCountryWords } from '../countries';
 import { formatAddress, joinLabelParts } from '../labels';
 import type { QueryWord, SearchQuery } from '../parseQuery';
 import type { Candidate, CandidateAddress } from '../queries';
@@ -10,7 +10,6 @@ import {
   ADDRESS_CONTEXT_BONUS,
   ADDRESS_COST,
   ALTERNATIVE_SPELLING_COST,
-  CONTEXT_COST,
   MISPLACED_SPACE_COST,
 } from './costs';
 import { matchHouseNumber } from './matchHouseNumber';
@@ -31,14 +30,12 @@ interface Spelling {
 
 /** Returns the matches of `query` with `place` itself and with its addresses. */
 export function matchCandidate(query: SearchQuery, place: Candidate): Match[] {
-  const spellings = listSpellings(place.spellings, query);
-  const countryWords = formatCountryWords(getCountryCode(place));
+  const spellings = parseSpellings(place.spellings, query);
   const nameQuery = {
     words: query.words,
     isStreet: place.resultType === 'street',
     isVerbatim: query.text.includes(place.label.toLowerCase()),
-    getContextCost: (word: QueryWord) =>
-      CONTEXT_COST + Math.min(word.matchContext(place.context), word.matchContext(countryWords)),
+    contextWords: place.context.split(' ').concat(listCountryWords(getCountryCode(place))),
   };
 
   const addressMatches = place.addresses.flatMap((address) =>
@@ -65,7 +62,7 @@ export function matchCandidate(query: SearchQuery, place: Candidate): Match[] {
 }
 
 /** Adds the phrases of the query that differ from a spelling only in their spaces. */
-function listSpellings(spellingTexts: string[], { phrases }: SearchQuery): Spelling[] {
+function parseSpellings(spellingTexts: string[], { phrases }: SearchQuery): Spelling[] {
   const spellings = spellingTexts.map((text, index) => ({
     words: text.split(' '),
     cost: index === 0 ? 0 : ALTERNATIVE_SPELLING_COST,
@@ -88,9 +85,9 @@ function matchSpellings(spellings: Spelling[], query: NameQuery): NameMatch | un
   if (matches.length === 0) return undefined;
 
   const textCost = Math.min(...matches.map((match) => match.textCost));
-  const lowestCost = Math.min(...matches.map((match) => match.textCost - match.wholeNameBonus));
+  const lowestCost = Math.min(...matches.map((match) => match.textCost - match.nameBonus));
   const hasUnknownName = matches.every((match) => match.hasUnknownName);
-  return { textCost, wholeNameBonus: textCost - lowestCost, hasUnknownName };
+  return { textCost, nameBonus: textCost - lowestCost, hasUnknownName };
 }
 
 function startsWithName({ words: [firstWord] }: SearchQuery, spellings: Spelling[]): boolean {

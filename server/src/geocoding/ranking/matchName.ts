@@ -3,13 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import type { QueryWord } from '../parseQuery';
 import { classifyWord, isNegligible, selectCoreWords } from '../text/wordClasses';
 import { isNumber } from '../text/words';
-import {
-  assignWords,
-  isInName,
-  isUnknownNumber,
-  type Assignment,
-  type GetContextCost,
-} from './assignWords';
+import { assignWords, isInName, isUnknownNumber, type Assignment } from './assignWords';
 import {
   ADDRESS_BONUSES,
   MAX_UNKNOWN_SUFFIX_COST,
@@ -17,13 +11,15 @@ import {
   UNKNOWN_HOUSE_NUMBER_COST,
   UNKNOWN_NUMBER_COST,
   UNTYPED_WORD_COSTS,
+  type Completeness,
 } from './costs';
 import { computeHouseNumberCost, type HouseNumberMatch } from './matchHouseNumber';
+import type { WordMatch } from './matchWord';
 
 export interface NameMatch {
   /** Does not grow while the rider types more of the name. */
   textCost: number;
-  wholeNameBonus: number;
+  nameBonus: number;
   hasUnknownName: boolean;
 }
 
@@ -34,50 +30,57 @@ export interface NameQuery {
   isStreet: boolean;
   /** Tells whether the query has the name letter for letter. */
   isVerbatim: boolean;
-  getContextCost: GetContextCost;
+  contextWords: string[];
+}
+
+interface NameWord {
+  text: string;
+  isCore: boolean;
+  match?: WordMatch;
 }
 
 /** Compares the query with one spelling of a name. */
-export function matchName(query: NameQuery, nameWords: string[]): NameMatch | undefined {
-  const assignments = assignWords(query.words, nameWords, query.getContextCost);
+export function matchName(query: NameQuery, spelling: string[]): NameMatch | undefined {
+  const assignments = assignWords(query.words, spelling, query.contextWords);
   const matches = assignments.filter(isInName);
   if (matches.length === 0) return undefined;
 
-  const matchesByIndex = nameWords.map((_word, index) =>
-    matches.find(({ nameIndex }) => nameIndex === index),
-  );
-  const untypedWords = nameWords.filter((_word, index) => !matchesByIndex[index]);
-  const incompleteWords = nameWords.filter((_word, index) => !matchesByIndex[index]?.isWhole);
-  const coreWords = selectCoreWords(nameWords);
-  const hasCoreWord = nameWords.some(
-    (word, index) => matchesByIndex[index] && coreWords.includes(word),
-  );
-  const hasWholeCore = !incompleteWords.some((word) => coreWords.includes(word));
+  const coreWords = selectCoreWords(spelling);
+  const nameWords = spelling.map((text, index) => ({
+    text,
+    isCore: coreWords.includes(text),
+    match: matches.find(({ nameIndex }) => nameIndex === index),
+  }));
   const hasUnknownName = assignments.some(isUnknownName);
-  if (!hasCoreWord && matches.length < assignments.length) return undefined;
-  if (hasUnknownName && !hasWholeCore) return undefined;
+  const hasCoreWord = nameWords.some(({ isCore, match }) => isCore && match);
+  // The more of the query lies outside the name, the more of the name it must have.
+  if (matches.length < assignments.length && !hasCoreWord) return undefined;
+  if (hasUnknownName && !hasWholeCore(nameWords)) return undefined;
 
+  const isAddress = query.houseNumber || (query.isStreet && assignments.some(isUnknownNumber));
+  const bonuses = isAddress ? ADDRESS_BONUSES : NAME_BONUSES;
   return {
     textCost:
-      sumBy(matches, ({ cost }) => cost) +
-      sumBy(untypedWords, (word) => UNTYPED_WORD_COSTS[classifyWord(word)]) +
+      sumBy(nameWords, ({ text, match }) => match?.cost ?? UNTYPED_WORD_COSTS[classifyWord(text)]) +
       computeContextCost(assignments) +
       computeUnknownWordCost(assignments) +
       computeNumberCost(assignments, query),
-    wholeNameBonus: hasWholeCore ? computeBonus(assignments, incompleteWords, query) : 0,
+    nameBonus: bonuses[getCompleteness(nameWords, query.isVerbatim)],
     hasUnknownName,
   };
 }
 
-function computeBonus(
-  assignments: Assignment[],
-  incompleteWords: string[],
-  { houseNumber, isStreet, isVerbatim }: NameQuery,
-): number {
-  const isAddress = houseNumber || (isStreet && assignments.some(isUnknownNumber));
-  const bonuses = isAddress ? ADDRESS_BONUSES : NAME_BONUSES;
-  if (!incompleteWords.every(isNegligible)) return bonuses.wholeCore;
-  return isVerbatim ? bonuses.verbatim : bonuses.wholeName;
+function hasWholeCore(nameWords: NameWord[]): boolean {
+  return nameWords.every(({ isCore, match }) => !isCore || match?.isWhole);
+}
+
+function getCompleteness(nameWords: NameWord[], isVerbatim: boolean): Completeness {
+  if (!hasWholeCore(nameWords)) {
+    return nameWords.find(({ isCore }) => isCore)?.match?.isWhole ? 'firstWord' : 'part';
+  }
+  if (!nameWords.every(({ text, match }) => match?.isWhole || isNegligible(text)))
+    return 'wholeCore';
+  return isVerbatim ? 'verbatim' : 'wholeName';
 }
 
 /** A town of three words costs no more than a town of one. */

@@ -1,40 +1,46 @@
 import { computeDistanceM, type GeocodeResult, type Position } from '@pedalane/core';
 import groupBy from 'lodash/groupBy.js';
-import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { DISTANCE_WEIGHT, OTHER_TOWN_COST } from './costs';
+import { DISTANCE_WEIGHT, NAME_BONUSES, OTHER_TOWN_COST } from './costs';
 import { areDuplicates } from './duplicates';
 import type { Match } from './matchCandidate';
 
 const BEST_MATCH_COUNT = 4;
 const COMPLETION_COUNT = 8;
+const WHOLE_NAME_COUNT = 2;
 /** A match is dropped when its text costs this much more than that of the best match. */
 const MAX_TEXT_COST_GAP = 2.3;
 
 interface Entry {
   result: GeocodeResult;
   textCost: number;
-  /** `cost` without the bonus for a whole name. */
-  completionCost: number;
+  nameBonus: number;
   cost: number;
 }
 
 /**
- * Returns the best matches in order. The best completions are chosen without the bonus for a whole
- * name: otherwise every "Park" would displace "Parkstraße" after its fourth letter.
+ * Returns the best matches in order. Two further selections keep a place listed while its name is
+ * typed. One ignores the name bonus, or every "Park" would displace "Parkstraße" at the fourth letter.
+ * The other takes only whole names, or "Sant Antoni" would displace the shop "Antoni".
  */
 export function rankMatches(matches: Match[], position?: Position): GeocodeResult[] {
   const matchesByName = groupBy(matches, ({ place }) => `${place.resultType} ${place.label}`);
   const allEntries = Object.values(matchesByName).flatMap((group) =>
     createEntries(group, position),
   );
-  const maxTextCost = (minBy(allEntries, 'cost')?.textCost ?? 0) + MAX_TEXT_COST_GAP;
-  const entries = allEntries.filter((entry) => entry.textCost <= maxTextCost);
+  const sortedEntries = sortBy(allEntries, 'cost');
+  const maxTextCost = (sortedEntries[0]?.textCost ?? 0) + MAX_TEXT_COST_GAP;
+  const entries = sortedEntries.filter(({ textCost }) => textCost <= maxTextCost);
+  const completions = sortBy(entries, ({ cost, nameBonus }) => cost + nameBonus);
+  const wholeNames = entries.filter(
+    ({ textCost, nameBonus }) => textCost === 0 && nameBonus >= NAME_BONUSES.wholeName,
+  );
 
   const selectedEntries = [
-    ...takeDistinct(sortBy(entries, 'cost'), BEST_MATCH_COUNT),
-    ...takeDistinct(sortBy(entries, 'completionCost'), COMPLETION_COUNT),
+    ...takeDistinct(entries, BEST_MATCH_COUNT),
+    ...takeDistinct(completions, COMPLETION_COUNT),
+    ...takeDistinct(wholeNames, WHOLE_NAME_COUNT),
   ];
   return takeDistinct(sortBy(selectedEntries, 'cost'), Infinity).map((entry) => entry.result);
 }
@@ -44,15 +50,16 @@ function createEntries(matches: Match[], position?: Position): Entry[] {
   const hasFullMatch = matches.some((match) => !match.hasUnknownName);
   const maxImportance = Math.max(...matches.map(({ place }) => place.importance));
 
-  return matches.map(({ place, result, textCost, wholeNameBonus, hasUnknownName }) => {
+  return matches.map(({ place, result, textCost, nameBonus, hasUnknownName }) => {
     // Of two streets of one name, the nearer one comes first, whatever their sizes.
     const importance = position && place.resultType === 'street' ? maxImportance : place.importance;
-    const completionCost =
+    const cost =
       textCost +
       (hasUnknownName && hasFullMatch ? OTHER_TOWN_COST : 0) +
       computeDistanceCost(result, position) -
+      nameBonus -
       importance;
-    return { result, textCost, completionCost, cost: completionCost - wholeNameBonus };
+    return { result, textCost, nameBonus, cost };
   });
 }
 

@@ -6,7 +6,7 @@ import snakeCase from 'lodash/snakeCase.js';
 
 import type { Database } from '../../database/connection';
 import { getCountryCode, getCountryName } from '../../geocoding/countries';
-import { createPlaceRows, PLACE_VALUE_FIELDS, type Place } from '../../geocoding/index/placeRow';
+import { createRowConverter, PLACE_VALUE_FIELDS, type Place } from '../../geocoding/index/placeRow';
 import { flushPendingTerms } from '../../geocoding/index/pointIndex';
 import { formatAddress, joinLabelParts } from '../../geocoding/labels';
 import { STATION_WORDS } from '../../geocoding/text/vocabulary';
@@ -53,13 +53,14 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
   `.execute(database);
 
   const valueColumns = PLACE_VALUE_FIELDS.map(snakeCase);
+  const convertToRow = createRowConverter();
   let rowCount = 0;
   for await (const places of fetchBatches(database)) {
-    const rows = createPlaceRows(places.map(convertToPlace)).map((row) => [
-      row.id,
-      ...PLACE_VALUE_FIELDS.map((field) => row[field]),
-    ]);
-    rowCount += await copyRows('staged_places', ['id', ...valueColumns], Readable.from(rows));
+    const rows = Readable.from(places).map((place: OsmPlace) => {
+      const row = convertToRow(convertToPlace(place));
+      return [row.id, ...PLACE_VALUE_FIELDS.map((field) => row[field])];
+    });
+    rowCount += await copyRows('staged_places', ['id', ...valueColumns], rows);
   }
   await replaceRows(database, {
     table: 'osm_places',

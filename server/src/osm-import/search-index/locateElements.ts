@@ -45,7 +45,6 @@ async function createAreas(database: Database): Promise<void> {
     create temporary table town_tiles on commit drop as
     select name, ST_Area(boundary) as town_area, ST_Subdivide(boundary, 32) as tile
     from areas where kind = 'town' and admin_level <= ${MAX_TOWN_ADMIN_LEVEL};
-    create index on town_tiles using gist (tile);
   `.execute(database);
 }
 
@@ -67,18 +66,23 @@ async function createCities(database: Database): Promise<void> {
   `.execute(database);
 }
 
+/** The lookup runs from each tile to its elements, so that PostGIS prepares each tile once. */
 async function assignKnownTowns(database: Database): Promise<void> {
   await sql`
+    create index on osm_elements using gist (location);
+
     create temporary table town_elements on commit drop as
     select osm_id, kind, element.name, name_key, alternative_names, importance, street, house_number,
       number, postcode, city, location, case when kind = 'street' then geometry end as geometry,
       ${createCellId(CELL_SIZE_DEG)} as cell_id, ${createCellId(BLOCK_SIZE_DEG)} as block_id,
-      coalesce(
-        (select name from town_tiles where ST_Intersects(tile, location) order by town_area, name limit 1),
-        case when kind = 'town' then element.name end,
-        cities.name
-      ) as town
-    from osm_elements element left join cities using (city_key)
+      coalesce(enclosing.name, case when kind = 'town' then element.name end, cities.name) as town
+    from osm_elements element
+    left join cities using (city_key)
+    left join (
+      select distinct on (element_id) element_id, name from town_tiles,
+        unnest(array(select element_id from osm_elements where ST_Intersects(tile, location))) element_id
+      order by element_id, town_area, name
+    ) enclosing using (element_id)
     where kind <> 'boundary' and name_key is not null;
     analyze town_elements (osm_id, kind, name_key, cell_id, block_id, town);
   `.execute(database);

@@ -46,6 +46,7 @@ const ELEMENT_FIELDS: (keyof SearchElement)[] = [
 export async function stageElements({ extract, database, copyRows }: ImportContext): Promise<void> {
   await sql`
     create temporary table osm_elements (
+      element_id bigint generated always as identity,
       osm_id text collate "C",
       name_key text collate "C",
       postcode text collate "C",
