@@ -83,6 +83,14 @@ it('shows the reason of a rejection in place of the edit actions', async () => {
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).not.toBeOnTheScreen();
 });
 
+it('shows the retired point of a report as no longer listed', async () => {
+  await openContributions({
+    reports: [createReport({ point: createPoint({ status: 'retired' }) })],
+  });
+
+  expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
+});
+
 it('shows a submission again when its deletion is refused', async () => {
   mockApi.onDelete().reply(409, decidedRefusal);
   await openContributions({ submissions: [createSubmission()] });

@@ -48,6 +48,11 @@ export function ContributionCard({ record, resource, item }: ContributionEntry):
           <AppText variant="secondary" color="secondaryText" numberOfLines={3}>
             {subtitle}
           </AppText>
+          {write.kind === 'report' && write.point.status === 'retired' && (
+            <AppText variant="secondary" color="warning">
+              {t('map.sheet.retiredTitle')}
+            </AppText>
+          )}
         </View>
       </View>
       {reason && <EntryNote title={t('contributions.decisionReason')} text={reason} />}
