@@ -4,6 +4,7 @@ import { classifyWord, isProperName, type WordClass } from './text/wordClasses';
 import { splitWords } from './text/words';
 
 const MAX_WORD_COUNT = 24;
+const MAX_NUMBER_COUNT = 6;
 const MAX_PHRASE_WORD_COUNT = 10;
 
 export interface QueryWord {
@@ -31,7 +32,7 @@ export function parseQuery(queryText: string): SearchQuery {
     text: queryText.normalize().toLowerCase(),
     words: texts.map(createQueryWord),
     phrases: new Map(listPhrases(texts).map((phrase) => [phrase.join(''), phrase])),
-    numbers: parseNumbers(texts),
+    numbers: parseNumbers(texts).slice(0, MAX_NUMBER_COUNT),
   };
 }
 

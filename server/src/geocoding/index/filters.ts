@@ -32,6 +32,7 @@ export function listExactFilters(query: SearchQuery): string[] {
     wholeNameFilter,
     ...narrowByHouseNumber([wholeNameFilter], query),
     ...(properWords.length > 1 ? [requireInNameOrContext(properWords, listNameTerms)] : []),
+    ...listLiteralFilters(query),
   ];
 }
 
@@ -80,6 +81,12 @@ function requireInName({ words }: SearchQuery): string {
     ]),
   );
   return requireAll(wordFilters);
+}
+
+/** The first letters of a further word narrow little, so here the articles count too. */
+function listLiteralFilters({ words }: SearchQuery): string[] {
+  const isWordStart = words.slice(1).some(({ text, isLast }) => isLast && /^\D\D?$/.test(text));
+  return isWordStart ? [requireAll(words.map(({ text }) => createNameTerm(text)))] : [];
 }
 
 /** Each word is in the name, in the context or a house number, and at least one is in the name. */

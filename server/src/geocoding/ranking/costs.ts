@@ -25,6 +25,8 @@ export const UNKNOWN_WORD_COSTS: Record<WordClass, number> = {
   particle: 0.3,
   article: 0.2,
 };
+/** For all the unknown words before a street: Japanese addresses begin with the prefecture. */
+export const MAX_UNKNOWN_PREFIX_COST = 4.5;
 /** For all the unknown words after the name: they may be a state or a flat. */
 export const MAX_UNKNOWN_SUFFIX_COST = 2.8;
 /** For an unknown word that a place of the same name does have, and so is the name of another town. */

@@ -16,6 +16,7 @@ import { matchHouseNumber } from './matchHouseNumber';
 import { matchName, type NameMatch, type NameQuery } from './matchName';
 
 const AREA_TYPES: ResultType[] = ['town', 'district'];
+const MIN_POSTCODE = 1000;
 
 export interface Match extends NameMatch {
   /** For an address, its street. */
@@ -50,12 +51,8 @@ export function matchCandidate(query: SearchQuery, place: Candidate): Match[] {
   );
 
   const match = matchSpellings(spellings, nameQuery);
-  // The centre of a town is no answer to an unknown street in it.
-  const isOnlyContext =
-    AREA_TYPES.includes(place.resultType) &&
-    match?.hasUnknownName &&
-    !startsWithName(query, spellings);
-  if (!match || isOnlyContext) return addressMatches;
+  if (!match || (match.hasUnknownName && isContextOnly(query, place, spellings)))
+    return addressMatches;
   const { label, secondaryLabel, resultType, lat, lng } = place;
   const result = { label, secondaryLabel, resultType, lat, lng };
   return [...addressMatches, { ...match, place, result }];
@@ -90,8 +87,17 @@ function matchSpellings(spellings: Spelling[], query: NameQuery): NameMatch | un
   return { textCost, nameBonus: textCost - lowestCost, hasUnknownName };
 }
 
-function startsWithName({ words: [firstWord] }: SearchQuery, spellings: Spelling[]): boolean {
-  return spellings.some(({ words }) => words.some((word) => firstWord?.matchWord(word)));
+/** The centre of a town answers "Springfield, Illinois", but not an unknown street in Springfield. */
+function isContextOnly(
+  { words: [firstWord], numbers }: SearchQuery,
+  { resultType }: Candidate,
+  spellings: Spelling[],
+): boolean {
+  if (!AREA_TYPES.includes(resultType)) return false;
+  const startsWithName = spellings.some(({ words }) =>
+    words.some((word) => firstWord?.matchWord(word)),
+  );
+  return !startsWithName || numbers.some((number) => number < MIN_POSTCODE);
 }
 
 /** Two streets of one name in one town are one candidate, so the address's own context decides. */

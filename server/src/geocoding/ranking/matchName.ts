@@ -6,6 +6,7 @@ import { isNumber } from '../text/words';
 import { assignWords, isInName, isUnknownNumber, type Assignment } from './assignWords';
 import {
   ADDRESS_BONUSES,
+  MAX_UNKNOWN_PREFIX_COST,
   MAX_UNKNOWN_SUFFIX_COST,
   NAME_BONUSES,
   UNKNOWN_HOUSE_NUMBER_COST,
@@ -63,7 +64,7 @@ export function matchName(query: NameQuery, spelling: string[]): NameMatch | und
     textCost:
       sumBy(nameWords, ({ text, match }) => match?.cost ?? UNTYPED_WORD_COSTS[classifyWord(text)]) +
       computeContextCost(assignments) +
-      computeUnknownWordCost(assignments) +
+      computeUnknownWordCost(assignments, query) +
       computeNumberCost(assignments, query),
     nameBonus: bonuses[getCompleteness(nameWords, query.isVerbatim)],
     hasUnknownName,
@@ -88,12 +89,13 @@ function computeContextCost(assignments: Assignment[]): number {
   return Math.max(...assignments.map(({ role, cost }) => (role === 'context' ? cost : 0)));
 }
 
-function computeUnknownWordCost(assignments: Assignment[]): number {
+function computeUnknownWordCost(assignments: Assignment[], { isStreet }: NameQuery): number {
+  const maxPrefixCost = isStreet ? MAX_UNKNOWN_PREFIX_COST : Infinity;
   const suffixStart = assignments.findLastIndex(isInName) + 1;
   const getCost = ({ role, word, cost }: Assignment): number =>
     role === 'unknown' && !isNumber(word.text) ? cost : 0;
   return (
-    sumBy(assignments.slice(0, suffixStart), getCost) +
+    Math.min(sumBy(assignments.slice(0, suffixStart), getCost), maxPrefixCost) +
     Math.min(sumBy(assignments.slice(suffixStart), getCost), MAX_UNKNOWN_SUFFIX_COST)
   );
 }

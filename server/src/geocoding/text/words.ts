@@ -22,8 +22,8 @@ const LETTER_VARIANTS: Record<string, string> = {
 const LETTER_VARIANT_PATTERN = new RegExp(Object.keys(LETTER_VARIANTS).join('|'), 'g');
 /** "б-р" and "пр-т" are one word each. */
 const HYPHENATED_ABBREVIATION_PATTERN = /(?<![а-я])(б|пр)-(?=[рткд])/g;
-/** Chinese, Japanese and Korean for "No.", which follows the digits. */
-const NUMBER_SIGN_PATTERN = /(?<=\d)(番地?|[号號]|번지)/g;
+/** Chinese, Japanese and Korean labels that follow the number of a district, block or house. */
+const NUMBER_SIGN_PATTERN = /(?<=\d)(丁目?|番地?|[号號]|번지)/g;
 
 /**
  * Returns the words of `text` in lower case, without accents and in their own script.

@@ -51,6 +51,8 @@ describe('addresses', () => {
   town.addNode([0, 3800], { ...createAddressTags('Lindenweg', '30'), 'addr:postcode': '69121' });
 
   const tokyo = new OsmFixture({ lat: 35.68, lng: 139.77 }, 1000);
+  tokyo.addNode([900, 0], { place: 'city', name: '千代田区', wikidata: 'Q214051' });
+  tokyo.addNode([90, 0], { railway: 'station', name: '東京', wikidata: 'Q283196' });
   for (const [northM, block, house] of [
     [0, '9', '1'],
     [300, '1', '9'],
@@ -90,6 +92,7 @@ describe('addresses', () => {
   it.each([
     ['丸の内1-9-1', '丸の内一丁目9-1'],
     ['丸の内1-1-9', '丸の内一丁目1-9'],
+    ['東京都千代田区丸の内1-9-1', '丸の内一丁目9-1'],
     ['東京都千代田区丸の内一丁目9番1号', '丸の内一丁目9-1'],
   ])('finds the Japanese block address %s', async (query, expectedLabel) => {
     const [label] = await target.findLabels(query);
