@@ -45,6 +45,15 @@ describe('arrival', () => {
     expect(ride.updates.at(-1).events).toEqual([{ type: 'arrived' }]);
   });
 
+  it('arrives when the fix after that gap is on an earlier part of the route', () => {
+    // prettier-ignore
+    const ride = new TestRide(createRouteOption([[0, 0], [0, 600], [200, 600], [200, 300], [60, 300]]));
+
+    ride.rider.standAt([200, 300]).rideTo([120, 300]).skipFixes(25).standAt([0, 300]);
+
+    expect(ride.state.hasArrived).toBe(true);
+  });
+
   it('warns a rider who leaves the route just before its end', () => {
     const ride = new TestRide();
 

@@ -9,6 +9,7 @@ import Flatbush from 'flatbush';
 
 /** Smaller than the default, which suits queries that return only a few edges. */
 const TREE_NODE_SIZE = 8;
+const NEIGHBOR_LIMIT_FACTOR = 3;
 
 /** An R-tree over the edges of a line, so that a query costs O(log n). */
 export interface LineIndex {
@@ -80,9 +81,13 @@ export function computeDistanceToLineM(
   const computeOffsetM = (index: number): number =>
     projectOntoEdge(edges[index] as LineEdge).offsetM;
 
-  // The tree ranks bounding boxes, so its nearest edge gives only an upper bound.
-  const upperBoundM = Math.min(...tree.neighbors(x, y, 1).map(computeOffsetM));
-  return Math.min(upperBoundM, ...tree.neighbors(x, y, Infinity, upperBoundM).map(computeOffsetM));
+  // The tree ranks bounding boxes, so the nearest edge is known only once no nearer box is left.
+  let distanceM = Infinity;
+  for (let limit = NEIGHBOR_LIMIT_FACTOR; ; limit *= NEIGHBOR_LIMIT_FACTOR) {
+    const edgeIndexes = tree.neighbors(x, y, limit, distanceM);
+    distanceM = Math.min(distanceM, ...edgeIndexes.map(computeOffsetM));
+    if (edgeIndexes.length < limit) return distanceM;
+  }
 }
 
 /** Works in a plane around `position`. `fraction` is 0 at the edge's start and 1 at its end. */

@@ -8,14 +8,14 @@ import type { Motion } from './motion';
 import { computeFreePose, snapPose } from './pose';
 import { createProgress, updateProgress } from './progress';
 import { cancelRerouting } from './rerouting';
+import { OFF_ROUTE_DISTANCE_M } from './rideRoute';
 import type { RideEvent, RideState, RideUpdate } from './rideState';
 import { updateMatcher } from './routeMatching';
-import { isUsableFix } from './selectors';
+import { getLastFixOnRoute, isUsableFix } from './selectors';
 
-const OFF_ROUTE_DISTANCE_M = 50;
 const REJOIN_DISTANCE_M = 35;
 const SNAP_DISTANCE_M = 20;
-/** A less accurate fix comes from a mobile network's mast, and says nothing about the progress. */
+/** A less accurate fix fits too much of the route to say anything about the progress. */
 const MAX_PROGRESS_ACCURACY_M = 200;
 const MAX_SPEED_MPS = 15;
 
@@ -31,13 +31,7 @@ export function locateRider(previousState: RideState, fix: PositionFix): RideUpd
     projections.length > 0
       ? followRoute(state, fix, motion, projections)
       : leaveRoute(state, fix, computeDistanceToLineM(route.lineIndex, fix));
-  const previousFix = getPreviousFixOnRoute(state) ?? fix;
-  return isArriving(update.state, previousFix, fix) ? finishRide(state, fix) : update;
-}
-
-/** Returns null unless the rider was on the route at the previous usable fix. */
-function getPreviousFixOnRoute({ deviation, matcher }: RideState): PositionFix | null {
-  return deviation ? null : matcher.fix;
+  return isArriving(state, update.state, fix) ? finishRide(state, fix) : update;
 }
 
 /** Concludes only what holds for every position within the accuracy of `fix`. */
@@ -46,7 +40,7 @@ function applyInaccurateFix(state: RideState, fix: PositionFix): RideUpdate {
   const accuracyM = fix.accuracyM ?? 0;
   const distanceM = computeDistanceToLineM(route.lineIndex, fix);
   if (distanceM - accuracyM > OFF_ROUTE_DISTANCE_M) return leaveRoute(state, fix, distanceM);
-  if (accuracyM > MAX_PROGRESS_ACCURACY_M || !getPreviousFixOnRoute(state))
+  if (accuracyM > MAX_PROGRESS_ACCURACY_M || !getLastFixOnRoute(state))
     return { state, events: [] };
 
   const [earliest] = findProjections(route.lineIndex, fix, accuracyM + OFF_ROUTE_DISTANCE_M);
@@ -74,7 +68,7 @@ function followRoute(
   const { line } = state.route;
   const matcher = updateMatcher(state.matcher, line, { fix, projections, motion });
   const { alongM: matchM, offsetM } = matcher.match;
-  const previousFix = getPreviousFixOnRoute(state);
+  const previousFix = getLastFixOnRoute(state);
   const progress = previousFix
     ? updateProgress(state.progress, {
         matchM,

@@ -167,6 +167,15 @@ describe('a response', () => {
     expect(ride.state.progress.distanceM).toBeCloseTo(70, -1);
   });
 
+  it('clears the warning when the new route starts on a street 45 m away', () => {
+    const ride = requestRoute();
+    ride.rider.standAt([101, 55]);
+
+    ride.dispatch({ type: 'rerouteSucceeded', option: newOption });
+
+    expect(ride.state.deviation).toBeNull();
+  });
+
   it('gives no second warning when the new route starts far from the rider', () => {
     const ride = requestRoute();
 

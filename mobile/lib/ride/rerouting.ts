@@ -2,6 +2,8 @@ import { computeDistanceM, type RouteOption, type RouteRequest } from '@pedalane
 
 import type { PositionFix } from '@/lib/device/location';
 
+import { computeDistanceToLineM } from './lineIndex';
+import { OFF_ROUTE_DISTANCE_M } from './rideRoute';
 import {
   createRideState,
   type RerouteFailure,
@@ -9,7 +11,7 @@ import {
   type RideState,
   type RideUpdate,
 } from './rideState';
-import { hasWeakSignal, isRerouting } from './selectors';
+import { hasWeakSignal, isRerouting, isUsableFix } from './selectors';
 
 const AUTOMATIC_REQUEST_DELAY_MS = 10_000;
 const MIN_REQUEST_INTERVAL_MS = 5000;
@@ -70,11 +72,15 @@ function createRouteRequest(state: RideState, { lat, lng }: PositionFix): RouteR
   };
 }
 
-/** Keeps `deviation`, so that a new route that starts far from the rider gives no second warning. */
 export function replaceRoute(state: RideState, option: RouteOption): RideUpdate {
   const { route, matcher, progress } = createRideState({ option, destination: state.destination });
+  const { fix } = state;
+  const isOnRoute =
+    fix && isUsableFix(fix) && computeDistanceToLineM(route.lineIndex, fix) <= OFF_ROUTE_DISTANCE_M;
+  // A new route that starts far from the rider continues the warning, and gives no second one.
+  const deviation = isOnRoute ? null : state.deviation;
   return {
-    state: { ...closeRequest(state, null), route, matcher, progress, lastCue: null },
+    state: { ...closeRequest(state, null), route, matcher, progress, deviation, lastCue: null },
     events: [{ type: 'routeReplaced' }],
   };
 }

@@ -9,6 +9,7 @@ import sortedLastIndex from 'lodash/sortedLastIndex';
 
 import { createLineIndex, type LineIndex } from './lineIndex';
 
+export const OFF_ROUTE_DISTANCE_M = 50;
 /** About 15 s of riding. */
 const CLOSE_STEP_DISTANCE_M = 75;
 

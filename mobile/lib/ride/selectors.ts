@@ -27,6 +27,11 @@ export function hasWeakSignal({ fix, fixAgeMs }: RideState): boolean {
   return fixAgeMs >= FIX_TIMEOUT_MS || (fix !== null && !isUsableFix(fix));
 }
 
+/** Returns null while the rider is off the route, and before the first match. */
+export function getLastFixOnRoute({ deviation, matcher }: RideState): PositionFix | null {
+  return deviation ? null : matcher.fix;
+}
+
 export function isRerouting({ rerouting }: RideState): boolean {
   return rerouting.isQueued || rerouting.requestStatus === 'pending';
 }
