@@ -10,8 +10,8 @@
  */
 
 /**
- * Without motor traffic and with one road class, Valhalla adds no costs of its own at junctions.
- * In a lower class, it would prune the only link between two small networks as a dead end.
+ * Between ways of one road class without motor traffic, Valhalla adds no cost at a junction.
+ * Below `secondary`, it would prune the only link between two small networks as a dead end.
  */
 const STREET_TAGS = { highway: 'secondary', motor_vehicle: 'no' };
 /** Valhalla reads a way that is open to bicycles alone as a cycleway, which has no stress. */

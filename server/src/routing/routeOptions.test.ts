@@ -84,6 +84,15 @@ describe('options', () => {
     expect(hasVertex(option, town, [1550, 150])).toBe(true);
   });
 
+  it('gives one option for a street and the cycle path beside it', async () => {
+    const town = createTown();
+    town.addWay(parseOffsets('0,0 0,12 3000,12 3000,0'), CYCLE_PATH);
+
+    const option = await planOnlyOption(town, TRIP);
+
+    expect(hasVertex(option, town, [0, 12])).toBe(true);
+  });
+
   it('prefers a side street to a slightly shorter main road', async () => {
     const town = createTown({ highway: 'primary' });
     town.addWay(parseOffsets('0,0 1500,600 3000,0'), STREET);

@@ -64,6 +64,16 @@ it('does not take a ferry that runs along a street without a lane', async () => 
   expect(routeWarnings).toEqual([]);
 });
 
+it('rides round a bay where a ferry is shorter but much slower', async () => {
+  const town = new OsmFixture(HEIDELBERG);
+  town.addWay(parseOffsets('-500,0 0,0 4000,4000 8000,0 8500,0'), STREET);
+  town.addWay(parseOffsets('0,0 8000,0'), { ...FERRY, duration: '01:20' });
+
+  const { routeWarnings } = await planOnlyOption(town, { from: [-500, 0], to: [8500, 0] });
+
+  expect(routeWarnings).toEqual([]);
+});
+
 it('uses the tagged duration of a ferry', async () => {
   const town = new OsmFixture(HEIDELBERG);
   town.addWay(parseOffsets('-250,0 0,0'), STREET);
