@@ -1,5 +1,6 @@
 import type { SwaggerOptions } from '@fastify/swagger';
 import {
+  GUEST_TOKEN_HEADER,
   pointSchema,
   reportSchema,
   submissionSchema,
@@ -22,7 +23,16 @@ const schemaRegistry = z
   .add(userSchema, { id: 'User' });
 
 export const openApiOptions: SwaggerOptions = {
-  openapi: { openapi: '3.1.0', info: { title: 'Pedalane API', version: '1' } },
+  openapi: {
+    openapi: '3.1.0',
+    info: { title: 'Pedalane API', version: '1' },
+    components: {
+      securitySchemes: {
+        bearerToken: { type: 'http', scheme: 'bearer' },
+        guestToken: { type: 'apiKey', in: 'header', name: GUEST_TOKEN_HEADER },
+      },
+    },
+  },
   transform: createJsonSchemaTransform({ schemaRegistry }),
   transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
 };
