@@ -1,6 +1,6 @@
 import { computeDistanceM, DUPLICATE_DISTANCE_M, type Point, type QueueItem } from '@pedalane/core';
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,7 @@ import { getItemPoint } from '@/lib/moderation/queueItem';
 
 const DISC_SIZE = 36;
 
-interface MergeTargetListProps extends PropsWithChildren {
+interface MergeTargetListProps {
   item: QueueItem;
   targets: Point[];
   /** `group` and `radiusM` describe `targets` in the caption. */
@@ -24,13 +24,12 @@ interface MergeTargetListProps extends PropsWithChildren {
   radiusM?: number;
 }
 
-/** A section of the points around `item`, each of which opens the merge. `children` are further rows. */
+/** A section of the points around `item`, each of which opens the merge. */
 export function MergeTargetList({
   item,
   targets,
   group = 'sameCategory',
   radiusM = DUPLICATE_DISTANCE_M,
-  children,
 }: MergeTargetListProps): ReactNode {
   const navigation = useNavigation();
   const formatDistance = useShortDistanceFormat();
@@ -47,7 +46,7 @@ export function MergeTargetList({
           key={target.id}
           leading={<CategoryDisc category={target.category} size={DISC_SIZE} />}
           title={formatPointName(target)}
-          subtitle={t('map.sheet.distance', {
+          subtitle={t('moderation.nearby.subtitle', {
             categoryName: t(`common.category.${target.category}`),
             distance: formatDistance(computeDistanceM(getItemPoint(item), target)),
           })}
@@ -55,7 +54,6 @@ export function MergeTargetList({
           onPress={() => navigation.navigate('MergeValues', { item, target })}
         />
       ))}
-      {children}
     </ListSection>
   );
 }

@@ -37,19 +37,11 @@ export function SubmissionReview({ openedItem }: { openedItem: SubmissionQueueIt
 
   // A possible duplicate comes first, so that it is in view together with the Approve button.
   const hasNearbyPoints = item.nearbyPoints.length > 0;
-  const mergeSection = isDecidable && (
-    <MergeTargetList item={item} targets={item.nearbyPoints}>
-      <ListRow
-        icon="map-search-outline"
-        title={t('moderation.nearby.searchFarther')}
-        onPress={() => navigation.navigate('MergeTarget', { item })}
-      />
-    </MergeTargetList>
-  );
+  const nearbyList = isDecidable && <MergeTargetList item={item} targets={item.nearbyPoints} />;
 
   return (
     <ReviewPage review={review} footer={decisionBar}>
-      {hasNearbyPoints && mergeSection}
+      {hasNearbyPoints && nearbyList}
       {item.type === 'business' && (
         <ListSection title={t('contributions.business.privateTitle')}>
           <BusinessFieldList submission={item} />
@@ -65,7 +57,16 @@ export function SubmissionReview({ openedItem }: { openedItem: SubmissionQueueIt
           />
         )}
       </ListSection>
-      {!hasNearbyPoints && mergeSection}
+      {!hasNearbyPoints && nearbyList}
+      {isDecidable && (
+        <ListSection>
+          <ListRow
+            icon="map-search-outline"
+            title={t('moderation.nearby.searchFarther')}
+            onPress={() => navigation.navigate('MergeTarget', { item })}
+          />
+        </ListSection>
+      )}
     </ReviewPage>
   );
 }

@@ -7,7 +7,7 @@ import { DRAFT_FIELDS, type DraftField } from './queueItem';
 /** About one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
 
-export type ItemField = DraftField | 'contact' | 'message' | 'reason' | 'comment';
+type ItemField = DraftField | 'contact' | 'message' | 'reason' | 'comment';
 
 export interface FieldEdit {
   field: ItemField;

@@ -51,6 +51,7 @@ export const moderation = {
   nearby: {
     sameCategory: 'Same category within {{distance}}',
     otherCategories: 'Other categories within {{distance}}',
+    subtitle: '{{categoryName}} · {{distance}}',
     none: 'No other point this close',
     searchFarther: 'Merge into another point',
   },
