@@ -114,6 +114,20 @@ describe('a user', () => {
   );
 });
 
+describe('the OpenAPI document', () => {
+  it.for([
+    ['/points', undefined],
+    ['/threads', [{ bearerToken: [] }, { guestToken: [] }]],
+    ['/me', [{ bearerToken: [] }]],
+    ['/moderation/queue', [{ bearerToken: ['moderator'] }]],
+  ])('states the tokens that GET %s accepts', async ([path, expectedSecurity]) => {
+    const server = await createTestServer({});
+    await server.ready();
+
+    expect(server.swagger().paths[path].get.security).toEqual(expectedSecurity);
+  });
+});
+
 describe('the log of a sign-in', () => {
   it('holds no address, code or token', async ({ database, mailer }) => {
     const lines = [];

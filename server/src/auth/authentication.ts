@@ -1,5 +1,5 @@
 import { GUEST_TOKEN_HEADER } from '@pedalane/core';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, FastifySchema } from 'fastify';
 
 import type { Server, ServerDependencies } from '../http/types';
 import { createForbiddenError, createUnauthenticatedError } from './errors';
@@ -10,6 +10,13 @@ const SESSION_DECORATOR = 'session';
 
 /** Each role may do what the roles before it may. A guest needs a guest token. */
 type Role = 'guest' | 'user' | 'moderator';
+
+/** In OpenAPI, each element of `security` is one alternative. */
+const SECURITY_BY_ROLE: Record<Role, FastifySchema['security']> = {
+  guest: [{ bearerToken: [] }, { guestToken: [] }],
+  user: [{ bearerToken: [] }],
+  moderator: [{ bearerToken: ['moderator'] }],
+};
 
 /** Both fields are set when a signed-in user's phone also sends its guest token. */
 export interface Sender {
@@ -35,6 +42,9 @@ export function registerPrivateEndpoints(
 ): void {
   server.register((scope: Server, _options, done) => {
     scope.decorateRequest(SESSION_DECORATOR);
+    scope.addHook('onRoute', (route) => {
+      route.schema = { security: SECURITY_BY_ROLE[role], ...route.schema };
+    });
     // preParsing runs after the request rate limit, and before body parsing and validation.
     scope.addHook('preParsing', async (request, reply) => {
       reply.header('cache-control', 'no-store');

@@ -7,6 +7,7 @@ import {
   userUpdateSchema,
 } from '@pedalane/core';
 
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { getGuestTokenHash, getSession, registerPrivateEndpoints } from './authentication';
 import { scheduleCleanup } from './cleanup';
@@ -25,16 +26,27 @@ export function registerAuthEndpoints(server: Server, dependencies: ServerDepend
 }
 
 function registerSignInEndpoints(server: Server, dependencies: ServerDependencies): void {
-  server.post('/auth/codes', { schema: { body: codeRequestSchema } }, async (request, reply) => {
-    const codeRequest = { email: request.body.email, clientAddress: getClientAddress(request) };
-    await issueSignInCode(dependencies, codeRequest, request.log);
-    return reply.status(204).send();
-  });
+  server.post(
+    '/auth/codes',
+    {
+      schema: {
+        summary: 'Mail a sign-in code',
+        body: codeRequestSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const codeRequest = { email: request.body.email, clientAddress: getClientAddress(request) };
+      await issueSignInCode(dependencies, codeRequest, request.log);
+      return reply.status(204).send();
+    },
+  );
 
   server.post(
     '/auth/sessions',
     {
       schema: {
+        summary: 'Sign in with a code; the first sign-in creates the account',
         headers: guestHeadersSchema,
         body: sessionRequestSchema,
         response: { 200: sessionResponseSchema },
@@ -45,18 +57,30 @@ function registerSignInEndpoints(server: Server, dependencies: ServerDependencie
 }
 
 function registerAccountEndpoints(server: Server, { database }: ServerDependencies): void {
-  server.delete('/auth/sessions/current', async (request, reply) => {
-    await deleteSession(database, getSession(request).tokenHash);
-    return reply.status(204).send();
-  });
+  server.delete(
+    '/auth/sessions/current',
+    { schema: { summary: 'Sign out', response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      await deleteSession(database, getSession(request).tokenHash);
+      return reply.status(204).send();
+    },
+  );
 
-  server.get('/me', { schema: { response: { 200: userSchema } } }, (request) =>
-    getUser(database, getSession(request).userId),
+  server.get(
+    '/me',
+    { schema: { summary: 'Get the signed-in user', response: { 200: userSchema } } },
+    (request) => getUser(database, getSession(request).userId),
   );
 
   server.patch(
     '/me',
-    { schema: { body: userUpdateSchema, response: { 200: userSchema } } },
+    {
+      schema: {
+        summary: 'Change the display name or the units',
+        body: userUpdateSchema,
+        response: { 200: userSchema },
+      },
+    },
     async (request) => {
       const { userId } = getSession(request);
       await updateUser(database, userId, request.body);
@@ -64,8 +88,17 @@ function registerAccountEndpoints(server: Server, { database }: ServerDependenci
     },
   );
 
-  server.delete('/me', async (request, reply) => {
-    await deleteAccount(database, getSession(request).userId);
-    return reply.status(204).send();
-  });
+  server.delete(
+    '/me',
+    {
+      schema: {
+        summary: 'Delete the account; its approved points stay',
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(database, getSession(request).userId);
+      return reply.status(204).send();
+    },
+  );
 }

@@ -1,6 +1,7 @@
 import { idParamsSchema, savedPointsResponseSchema } from '@pedalane/core';
 
 import { getPoint } from '../contributions/getPoint';
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { findPointsByIds } from '../points/queries';
 import { getSession } from './authentication';
@@ -13,7 +14,12 @@ export function registerSavedPointEndpoints(
 ): void {
   server.get(
     '/me/saved-points',
-    { schema: { response: { 200: savedPointsResponseSchema } } },
+    {
+      schema: {
+        summary: 'List the saved points, last saved first',
+        response: { 200: savedPointsResponseSchema },
+      },
+    },
     async (request) => {
       const pointIds = await listSavedPointIds(database, getSession(request).userId);
       return { points: await findPointsByIds(database, pointIds) };
@@ -22,7 +28,13 @@ export function registerSavedPointEndpoints(
 
   server.put(
     '/me/saved-points/:id',
-    { schema: { params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Save a point',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       const { userId } = getSession(request);
       const point = await getPoint(database, request.params.id);
@@ -36,7 +48,13 @@ export function registerSavedPointEndpoints(
 
   server.delete(
     '/me/saved-points/:id',
-    { schema: { params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Remove a point from the saved points',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await deleteSavedPoint(database, getSession(request).userId, request.params.id);
       return reply.status(204).send();

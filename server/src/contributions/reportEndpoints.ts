@@ -9,6 +9,7 @@ import {
 import isMatch from 'lodash/isMatch.js';
 
 import { getSession } from '../auth/authentication';
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { createResourceOnce } from '../idempotency/createResourceOnce';
 import { getActivePoint } from './getPoint';
@@ -30,6 +31,7 @@ export function registerReportEndpoints(
     '/reports',
     {
       schema: {
+        summary: 'Report a problem with a point',
         headers: idempotencyHeadersSchema,
         body: reportRequestSchema,
         response: { 201: reportSchema },
@@ -52,7 +54,12 @@ export function registerReportEndpoints(
 
   server.get(
     '/reports',
-    { schema: { response: { 200: reportsResponseSchema } } },
+    {
+      schema: {
+        summary: "List the user's reports, newest first",
+        response: { 200: reportsResponseSchema },
+      },
+    },
     async (request) => ({
       reports: await listUserReports(database, getSession(request).userId),
     }),
@@ -61,7 +68,12 @@ export function registerReportEndpoints(
   server.patch(
     '/reports/:id',
     {
-      schema: { params: idParamsSchema, body: reportUpdateSchema, response: { 200: reportSchema } },
+      schema: {
+        summary: 'Edit an open report',
+        params: idParamsSchema,
+        body: reportUpdateSchema,
+        response: { 200: reportSchema },
+      },
     },
     (request) =>
       database.transaction().execute(async (transaction) => {
@@ -73,12 +85,22 @@ export function registerReportEndpoints(
       }),
   );
 
-  server.delete('/reports/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
-    await database.transaction().execute(async (transaction) => {
-      const report = await getReport(transaction, request.params.id);
-      assertEditable(report, getSession(request).userId);
-      await deleteReport(transaction, report.id);
-    });
-    return reply.status(204).send();
-  });
+  server.delete(
+    '/reports/:id',
+    {
+      schema: {
+        summary: 'Delete an open report',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await database.transaction().execute(async (transaction) => {
+        const report = await getReport(transaction, request.params.id);
+        assertEditable(report, getSession(request).userId);
+        await deleteReport(transaction, report.id);
+      });
+      return reply.status(204).send();
+    },
+  );
 }

@@ -8,6 +8,7 @@ import {
 } from '@pedalane/core';
 
 import { getSession } from '../auth/authentication';
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { createResourceOnce } from '../idempotency/createResourceOnce';
 import { assertEditable } from './guards';
@@ -27,6 +28,7 @@ export function registerSubmissionEndpoints(
     '/submissions',
     {
       schema: {
+        summary: 'Submit a new point or a business listing',
         headers: idempotencyHeadersSchema,
         body: submissionRequestSchema,
         response: { 201: submissionSchema },
@@ -46,7 +48,12 @@ export function registerSubmissionEndpoints(
 
   server.get(
     '/submissions',
-    { schema: { response: { 200: submissionsResponseSchema } } },
+    {
+      schema: {
+        summary: "List the user's submissions, newest first",
+        response: { 200: submissionsResponseSchema },
+      },
+    },
     async (request) => ({
       submissions: await listUserSubmissions(database, getSession(request).userId),
     }),
@@ -56,6 +63,7 @@ export function registerSubmissionEndpoints(
     '/submissions/:id',
     {
       schema: {
+        summary: 'Edit a pending submission',
         params: idParamsSchema,
         body: submissionUpdateSchema,
         response: { 200: submissionSchema },
@@ -71,7 +79,13 @@ export function registerSubmissionEndpoints(
 
   server.delete(
     '/submissions/:id',
-    { schema: { params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Delete a pending submission',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await database.transaction().execute(async (transaction) => {
         const submission = await getSubmission(transaction, request.params.id);

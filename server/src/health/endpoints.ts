@@ -13,14 +13,23 @@ export function registerHealthEndpoints(
   server: Server,
   { database, routingEngine }: ServerDependencies,
 ): void {
-  server.get('/health', { schema: { response: { 200: healthResponseSchema } } }, async () => {
-    const [currentVersion] = await Promise.all([
-      findCurrentGraphVersion(database).catch(() => throwUnavailable('database')),
-      routingEngine.checkGraph().catch(() => throwUnavailable('routingGraph')),
-    ]);
-    const { graphVersion } = routingEngine;
-    return { graphVersion, isRestartPending: currentVersion !== graphVersion };
-  });
+  server.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Check the database and the routing graph',
+        response: { 200: healthResponseSchema },
+      },
+    },
+    async () => {
+      const [currentVersion] = await Promise.all([
+        findCurrentGraphVersion(database).catch(() => throwUnavailable('database')),
+        routingEngine.checkGraph().catch(() => throwUnavailable('routingGraph')),
+      ]);
+      const { graphVersion } = routingEngine;
+      return { graphVersion, isRestartPending: currentVersion !== graphVersion };
+    },
+  );
 }
 
 function throwUnavailable(dependency: string): never {

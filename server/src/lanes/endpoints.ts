@@ -14,7 +14,7 @@ export function registerLaneEndpoints(server: Server, { database }: ServerDepend
     '/lanes',
     {
       schema: {
-        summary: 'The lanes in a bounding box, joined and simplified to suit its size',
+        summary: 'List the lanes in a bounding box, joined and simplified to suit its size',
         querystring: lanesQuerySchema,
         response: { 200: lanesResponseSchema },
       },
@@ -26,7 +26,7 @@ export function registerLaneEndpoints(server: Server, { database }: ServerDepend
     '/lanes/corridor',
     {
       schema: {
-        summary: 'Every lane segment near the given routes, at full detail',
+        summary: 'List every lane segment near the given routes, at full detail',
         body: corridorRequestSchema,
         response: { 200: corridorResponseSchema },
       },

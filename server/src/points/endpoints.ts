@@ -16,13 +16,25 @@ export function registerPointEndpoints(server: Server, dependencies: ServerDepen
 
   server.get(
     '/points',
-    { schema: { querystring: pointsQuerySchema, response: { 200: pointsResponseSchema } } },
+    {
+      schema: {
+        summary: 'List the active points in a bounding box, or an evenly spread sample',
+        querystring: pointsQuerySchema,
+        response: { 200: pointsResponseSchema },
+      },
+    },
     ({ query }) => findPointsInBox(database, query.bbox, query.categories),
   );
 
   server.get(
     '/points/:id',
-    { schema: { params: idParamsSchema, response: { 200: pointSchema } } },
+    {
+      schema: {
+        summary: 'Get one point, active or retired',
+        params: idParamsSchema,
+        response: { 200: pointSchema },
+      },
+    },
     async (request) => {
       const { id } = request.params;
       const point = await findPoint(database, id);

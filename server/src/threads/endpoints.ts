@@ -9,6 +9,7 @@ import {
 } from '@pedalane/core';
 
 import { getSender, registerPrivateEndpoints } from '../auth/authentication';
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { createResourceOnce } from '../idempotency/createResourceOnce';
 import { issueGuestToken, limitGuestMessages, transferGuestThreads } from './guestThreads';
@@ -39,6 +40,8 @@ function registerOwnThreadEndpoints(server: Server, { database, clock }: ServerD
     {
       onRequest: issueGuestToken,
       schema: {
+        summary: 'Start a thread; a caller without a token gets one in the Guest-Token header',
+        security: [{ bearerToken: [] }, { guestToken: [] }, {}],
         headers: threadPostHeadersSchema,
         body: threadRequestSchema,
         response: { 201: threadSchema },
@@ -61,19 +64,38 @@ function registerOwnThreadEndpoints(server: Server, { database, clock }: ServerD
 
   server.get(
     '/threads',
-    { schema: { headers: guestHeadersSchema, response: { 200: threadsResponseSchema } } },
+    {
+      schema: {
+        summary: "List the sender's threads, latest activity first",
+        headers: guestHeadersSchema,
+        response: { 200: threadsResponseSchema },
+      },
+    },
     async (request) => ({ threads: await listOwnThreads(database, getSender(request)) }),
   );
 
   server.get(
     '/threads/:id',
-    { schema: { ...threadRouteSchema, response: { 200: threadSchema } } },
+    {
+      schema: {
+        summary: "Get one of the sender's threads",
+        ...threadRouteSchema,
+        response: { 200: threadSchema },
+      },
+    },
     (request) => getOwnThread(database, getSender(request), request.params.id),
   );
 
   server.patch(
     '/threads/:id',
-    { schema: { ...threadRouteSchema, body: threadUpdateSchema, response: { 200: threadSchema } } },
+    {
+      schema: {
+        summary: 'Edit the subject or first message of an unanswered thread',
+        ...threadRouteSchema,
+        body: threadUpdateSchema,
+        response: { 200: threadSchema },
+      },
+    },
     (request) =>
       database
         .transaction()
@@ -82,9 +104,19 @@ function registerOwnThreadEndpoints(server: Server, { database, clock }: ServerD
         ),
   );
 
-  server.delete('/threads/:id', { schema: threadRouteSchema }, async (request, reply) => {
-    const thread = await getOwnThread(database, getSender(request), request.params.id);
-    await deleteThread(database, thread.id);
-    return reply.status(204).send();
-  });
+  server.delete(
+    '/threads/:id',
+    {
+      schema: {
+        summary: 'Delete a thread',
+        ...threadRouteSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const thread = await getOwnThread(database, getSender(request), request.params.id);
+      await deleteThread(database, thread.id);
+      return reply.status(204).send();
+    },
+  );
 }

@@ -8,6 +8,7 @@ import {
 } from '@pedalane/core';
 
 import { getSender } from '../auth/authentication';
+import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { createResourceOnce } from '../idempotency/createResourceOnce';
 import { limitGuestMessages } from './guestThreads';
@@ -25,6 +26,7 @@ export function registerReplyEndpoints(
     '/threads/:id/messages',
     {
       schema: {
+        summary: 'Reply in a thread, which opens it again',
         headers: threadPostHeadersSchema,
         params: idParamsSchema,
         body: replyRequestSchema,
@@ -56,6 +58,7 @@ export function registerReplyEndpoints(
     '/threads/:id/messages/:messageId',
     {
       schema: {
+        summary: 'Edit an unanswered reply',
         ...replyRouteSchema,
         body: replyRequestSchema,
         response: { 200: threadMessageSchema },
@@ -71,7 +74,13 @@ export function registerReplyEndpoints(
 
   server.delete(
     '/threads/:id/messages/:messageId',
-    { schema: replyRouteSchema },
+    {
+      schema: {
+        summary: 'Delete an unanswered reply',
+        ...replyRouteSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await database.transaction().execute(async (transaction) => {
         const message = await lockEditableReply(transaction, getSender(request), request.params);
