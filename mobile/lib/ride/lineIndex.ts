@@ -8,8 +8,8 @@ import {
 import Flatbush from 'flatbush';
 
 /** Smaller than the default, which suits queries that return only a few edges. */
-const TREE_NODE_SIZE = 8;
-const NEIGHBOR_LIMIT_FACTOR = 3;
+const TREE_NODE_SIZE = 4;
+const NEIGHBOR_LIMIT_FACTOR = 16;
 
 /** An R-tree over the edges of a line, so that a query costs O(log n). */
 export interface LineIndex {
@@ -83,7 +83,7 @@ export function computeDistanceToLineM(
 
   // The tree ranks bounding boxes, so the nearest edge is known only once no nearer box is left.
   let distanceM = Infinity;
-  for (let limit = NEIGHBOR_LIMIT_FACTOR; ; limit *= NEIGHBOR_LIMIT_FACTOR) {
+  for (let limit = 1; ; limit *= NEIGHBOR_LIMIT_FACTOR) {
     const edgeIndexes = tree.neighbors(x, y, limit, distanceM);
     distanceM = Math.min(distanceM, ...edgeIndexes.map(computeOffsetM));
     if (edgeIndexes.length < limit) return distanceM;
