@@ -7,7 +7,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       email text not null unique,
       display_name text not null,
       is_moderator boolean not null default false,
-      units text not null default 'km' check (units in ('km', 'mi')),
+      units text default 'km' check (units in ('km', 'mi')),
       created_at timestamptz not null
     );
 

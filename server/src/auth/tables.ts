@@ -6,7 +6,8 @@ interface UsersTable {
   email: string;
   displayName: string;
   isModerator: Generated<boolean>;
-  units: Generated<Units>;
+  /** Null from `moderator:grant` until the first sign-in, which brings the phone's setting. */
+  units: Generated<Units | null>;
   createdAt: Date;
 }
 

@@ -1,31 +1,37 @@
 import { DISPLAY_NAME_LENGTH, type Units, type User, type UserUpdate } from '@pedalane/core';
+import type { NotNull } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { createUnauthenticatedError } from './errors';
 import { listSavedPointIds } from './savedPointQueries';
 
-/** Returns the id of the account of `email`. `units` applies only to a new account. */
+/** Returns the id of the account of `email`. `units` applies only if the account has none. */
 export async function upsertUser(
   database: Database,
-  { email, units }: { email: string; units?: Units },
+  { email, units }: { email: string; units?: Units | null },
   now: Date,
 ): Promise<string> {
   const displayName = email.slice(0, Math.min(email.indexOf('@'), DISPLAY_NAME_LENGTH.max));
   const { id } = await database
     .insertInto('users')
     .values({ email, displayName, units, createdAt: now })
-    // DO NOTHING would return no row for an existing account.
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .onConflict((conflict) =>
+      conflict
+        .column('email')
+        .doUpdateSet((eb) => ({ units: eb.fn.coalesce('users.units', 'excluded.units') })),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
 }
 
+/** `userId` must be that of a session. */
 export async function getUser(database: Database, userId: string): Promise<User> {
   const row = await database
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
+    .$narrowType<{ units: NotNull }>()
     .executeTakeFirstOrThrow(() => createUnauthenticatedError());
   const savedPointIds = await listSavedPointIds(database, userId);
   return { ...row, savedPointIds, createdAt: row.createdAt.toISOString() };

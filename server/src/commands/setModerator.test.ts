@@ -31,8 +31,27 @@ describe('setModerator', () => {
     expect(formatStatus(await moderator.get('/moderation/queue'))).toBe('403 forbidden');
   });
 
-  it('fails for an address without an account', async ({ testDatabase }) => {
-    const result = await runSetModerator(testDatabase, 'grant', 'typo@example.test');
+  it('grants access before the first sign-in', async ({ signIn, testDatabase }) => {
+    await runSetModerator(testDatabase, 'grant', 'new@example.test');
+
+    const client = await signIn('new@example.test');
+
+    expect(formatStatus(await client.get('/moderation/queue'))).toBe('200');
+  });
+
+  it('leaves the units to the first sign-in', async ({ anonymous, mailer, testDatabase }) => {
+    const email = 'new@example.test';
+    await runSetModerator(testDatabase, 'grant', email);
+    await anonymous.post('/auth/codes', { email });
+    const code = mailer.codesByEmail.get(email);
+
+    const { user } = await anonymous.postJson('/auth/sessions', { email, code, units: 'mi' });
+
+    expect(user.units).toBe('mi');
+  });
+
+  it('fails to revoke for an address without an account', async ({ testDatabase }) => {
+    const result = await runSetModerator(testDatabase, 'revoke', 'typo@example.test');
 
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('No account') });
   });
