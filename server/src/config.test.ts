@@ -14,6 +14,14 @@ describe('readConfig', () => {
     expect(() => readConfig(serverConfigSchema, { ...validEnvironment, [name]: '' })).toThrow(name);
   });
 
+  it('ignores white space and empty entries in a list', () => {
+    const environment = { ...validEnvironment, GBFS_FEED_URLS: 'https://a.test , https://b.test,' };
+
+    const config = readConfig(serverConfigSchema, environment);
+
+    expect(config.GBFS_FEED_URLS).toEqual(['https://a.test', 'https://b.test']);
+  });
+
   it('has no GBFS feed by default', () => {
     expect(readConfig(serverConfigSchema, validEnvironment).GBFS_FEED_URLS).toEqual([]);
   });

@@ -5,7 +5,11 @@ import { z } from 'zod';
 
 import { OperatorError } from './commands/runCommand';
 
-const commaSeparatedSchema = z.string().transform((text) => text.split(/\s*,\s*/));
+const commaSeparatedSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const feedUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: 'must be http:// or https:// URLs, comma-separated',
+});
 
 export const storageConfigSchema = z.object({
   DATABASE_URL: z
@@ -19,15 +23,26 @@ export const storageConfigSchema = z.object({
 
 export const serverConfigSchema = storageConfigSchema.extend({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: z.coerce
+    .number('must be an integer from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be set to the sender of sign-in codes').includes('@'),
-  GBFS_FEED_URLS: commaSeparatedSchema.pipe(z.array(z.url({ protocol: /^https?$/ }))).default([]),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  GBFS_FEED_URLS: commaSeparatedSchema.pipe(z.array(feedUrlSchema)).default([]),
+  RATE_LIMIT_PER_MINUTE: z.coerce
+    .number('must be a positive integer')
+    .int()
+    .positive()
+    .default(1200),
   TRUST_PROXY: z.union(
     [
       z.literal('false').transform(() => false as const),
-      commaSeparatedSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+      commaSeparatedSchema.pipe(
+        z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])).min(1),
+      ),
     ],
     "must be false, or the reverse proxy's IP addresses or CIDR ranges, comma-separated",
   ),

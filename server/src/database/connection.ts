@@ -38,11 +38,14 @@ export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
   pool.on('error', ignoreError);
   pool.on('connect', (client) => client.on('error', ignoreError));
 
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(
-      `Cannot connect to PostgreSQL (${error.message || error.code}). Start the server, or correct DATABASE_URL.`,
+      `Cannot connect to PostgreSQL (${message || code}). Start the server, or correct DATABASE_URL.`,
     );
-  });
+  }
   return pool;
 }
 
