@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { BoundingBox } from '../geometry/boundingBox';
 
+const REQUIRED_MESSAGE = 'Fill in this field.';
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
@@ -28,9 +30,9 @@ export const boundingBoxSchema = z
  */
 export function createTextSchema({ min, max }: { min: number; max: number }): z.ZodString {
   return z
-    .string()
+    .string(REQUIRED_MESSAGE)
     .overwrite((text) => text.replace(/[\0\ud800-\udfff]/gu, ''))
     .trim()
-    .min(min, min > 1 ? `Enter at least ${min} characters.` : 'Fill in this field.')
+    .min(min, min > 1 ? `Enter at least ${min} characters.` : REQUIRED_MESSAGE)
     .max(max, `Use at most ${max} characters.`);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HttpError } from '../http/httpError';
+import { createUnavailableError } from '../http/httpError';
 import type { Server, ServerDependencies } from '../http/types';
 import { findCurrentGraphVersion } from '../osm-import/graphVersions';
 
@@ -23,19 +23,15 @@ export function registerHealthEndpoints(
     },
     async () => {
       const [currentVersion] = await Promise.all([
-        findCurrentGraphVersion(database).catch(() => throwUnavailable('database')),
-        routingEngine.checkGraph().catch(() => throwUnavailable('routingGraph')),
+        findCurrentGraphVersion(database).catch(() => {
+          throw createUnavailableError('database');
+        }),
+        routingEngine.checkGraph().catch(() => {
+          throw createUnavailableError('routingGraph');
+        }),
       ]);
       const { graphVersion } = routingEngine;
       return { graphVersion, isRestartPending: currentVersion !== graphVersion };
     },
   );
-}
-
-function throwUnavailable(dependency: string): never {
-  throw new HttpError(503, {
-    code: 'unavailable',
-    message: 'Pedalane is not available right now. Please try again shortly.',
-    details: { dependency },
-  });
 }

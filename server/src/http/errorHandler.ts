@@ -1,7 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
-import { HttpError } from './httpError';
+import { isDatabaseUnavailableError } from '../database/errors';
+import { createUnavailableError, HttpError } from './httpError';
+import { createInvalidRequestError } from './invalidRequestError';
 import { describeErrorForLog } from './requestLogging';
 
 export function handleError(
@@ -10,8 +11,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, response } = convertToHttpError(error);
-  if (statusCode === 500)
+  if (statusCode >= 500 && !(error instanceof HttpError)) {
     request.log.error({ error: describeErrorForLog(error) }, 'Request failed');
+  }
   void reply.status(statusCode).send(response);
 }
 
@@ -22,17 +24,10 @@ export function handleUnknownRoute(): never {
 function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   const { statusCode = 500 } = error;
-  if (statusCode >= 500) {
-    return new HttpError(500, {
-      code: 'internal_error',
-      message: 'Something went wrong on our side. Please try again.',
-    });
-  }
-  return new HttpError(statusCode, {
-    code: 'invalid_request',
-    message: 'Something in this request is not valid. Check it and try again.',
-    details: hasZodFastifySchemaValidationErrors(error)
-      ? error.validation.map(({ instancePath, message }) => ({ parameter: instancePath, message }))
-      : error.message,
+  if (statusCode < 500) return createInvalidRequestError(statusCode, error);
+  if (isDatabaseUnavailableError(error)) return createUnavailableError('database');
+  return new HttpError(500, {
+    code: 'internal_error',
+    message: 'Something went wrong on our side. Please try again.',
   });
 }

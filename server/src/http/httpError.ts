@@ -9,3 +9,11 @@ export class HttpError extends Error {
     super(`Request refused with status ${statusCode} and code ${response.code}`);
   }
 }
+
+export function createUnavailableError(dependency: 'database' | 'routingGraph'): HttpError {
+  return new HttpError(503, {
+    code: 'unavailable',
+    message: 'Pedalane is not available right now. Please try again shortly.',
+    details: { dependency },
+  });
+}

@@ -1,6 +1,7 @@
-import { positionSchema } from '@pedalane/core';
+import { positionSchema, submissionRequestSchema } from '@pedalane/core';
 import { describe, expect, it } from 'vitest';
 
+import { DRAFT } from '../../test/contributionFixtures';
 import { createHttpServer } from './httpServer';
 
 async function createExampleServer(options = {}) {
@@ -23,6 +24,21 @@ describe('errors', () => {
       code: 'invalid_request',
       details: [{ parameter: '/lat' }],
     });
+  });
+
+  it.each([
+    [{ name: 'A' }, 'Name: Enter at least 2 characters.'],
+    [{ name: null }, 'Name: Fill in this field.'],
+    [{ lat: 91, category: 'cafe' }, 'Category: Choose a category.'],
+    [{ lat: 91 }, 'Something in this request is not valid. Check it and try again.'],
+  ])("explains the invalid values %j in a rider's words", async (values, expectedMessage) => {
+    const server = await createExampleServer();
+    server.post('/submissions', { schema: { body: submissionRequestSchema } }, () => 'stored');
+    const body = { type: 'newPoint', draft: { ...DRAFT, ...values } };
+
+    const response = await server.inject().post('/submissions').body(body);
+
+    expect(response.json().message).toBe(expectedMessage);
   });
 
   it('refuses a body over the size limit', async () => {
