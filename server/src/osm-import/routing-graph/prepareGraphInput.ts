@@ -15,18 +15,21 @@ const ACCESS_NODE_FILTER = 'n/barrier,access,vehicle,bicycle';
  * that a cyclist may use, with rewritten tags, and the turn restrictions.
  */
 export async function prepareGraphInput(extract: MergedExtract): Promise<string> {
-  const runStep = (...args: string[]): Promise<string> =>
-    writeOsmiumOutput(extract, args, TEMPORARY_FORMAT);
-
-  const nodesPath = await runStep(
-    'apply-changes',
-    await runStep('cat', extract.path, '--object-type', 'node'),
-    await writeLines(extract, 'opl', formatAccessNodes(extract)),
-  );
-  const waysPath = await writeLines(extract, 'opl', formatWays(extract));
-  const restrictionsPath = await selectByTags(extract, ['r/type=restriction']);
+  const partPaths = await Promise.all([
+    writeNodes(extract),
+    writeLines(extract, 'opl', formatWays(extract)),
+    selectByTags(extract, ['r/type=restriction']),
+  ]);
+  const joinedPath = await writeOsmiumOutput(extract, ['cat', ...partPaths], TEMPORARY_FORMAT);
   // Valhalla rejects the negative ids that an editor gives to new objects.
-  return runStep('renumber', await runStep('cat', nodesPath, waysPath, restrictionsPath));
+  return writeOsmiumOutput(extract, ['renumber', joinedPath], TEMPORARY_FORMAT);
+}
+
+async function writeNodes(extract: MergedExtract): Promise<string> {
+  const selectArgs = ['cat', extract.path, '--object-type', 'node'];
+  const nodesPath = await writeOsmiumOutput(extract, selectArgs, TEMPORARY_FORMAT);
+  const changesPath = await writeLines(extract, 'opl', formatAccessNodes(extract));
+  return writeOsmiumOutput(extract, ['apply-changes', nodesPath, changesPath], TEMPORARY_FORMAT);
 }
 
 async function* formatAccessNodes(extract: MergedExtract): AsyncGenerator<string> {
