@@ -20,8 +20,9 @@ export function measureLine(coords: Coordinate[]): MeasuredLine {
   let start: Position | undefined;
   for (const end of coords.map(convertToPosition)) {
     const lengthM = start ? computeDistanceM(start, end) : 0;
-    if (start && lengthM > 0)
+    if (start && lengthM > 0) {
       line.edges.push({ start, end, startDistanceM: line.lengthM, lengthM });
+    }
     line.lengthM += lengthM;
     start = end;
   }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { sql } from 'kysely';
+import once from 'lodash/once.js';
 
 import { OperatorError } from '../commands/runCommand';
 import type { Database } from '../database/connection';
@@ -32,10 +33,10 @@ export async function runImportSession(
   await withImportConnection(databaseUrl, signal, async (connection) => {
     const { database } = connection;
     await assertMigrated(database);
-    if (!(await tryImportLock(database))) {
-      reportProgress('Waiting for another import to finish.');
-      do await setTimeout(LOCK_RETRY_INTERVAL_MS, undefined, { signal });
-      while (!(await tryImportLock(database)));
+    const reportWaiting = once(() => reportProgress('Waiting for another import to finish.'));
+    while (!(await tryAcquireImportLock(database))) {
+      reportWaiting();
+      await setTimeout(LOCK_RETRY_INTERVAL_MS, undefined, { signal });
     }
     if (await hasUnfinishedImport(database, dataDirectory)) {
       reportProgress('An earlier import did not finish. Removing its temporary files.');
@@ -62,7 +63,7 @@ export async function runImportSession(
 }
 
 /** PostgreSQL releases the lock when the connection closes, so a killed import leaves none. */
-async function tryImportLock(database: Database): Promise<boolean> {
+async function tryAcquireImportLock(database: Database): Promise<boolean> {
   const query = sql`select where pg_try_advisory_lock(hashtext('osm import'))`;
   return (await query.execute(database)).rows.length > 0;
 }

@@ -9,6 +9,7 @@ import {
 } from './opl';
 import { OPL_FORMAT, streamOsmiumLines, TEMPORARY_FORMAT } from './osmium';
 import { selectByIds, writeLines, writeOsmiumOutput, type Workspace } from './selectObjects';
+import { streamWayLines } from './streamWays';
 
 // Some providers cut a way or a relation down to what lies inside the extract. The newer copy alone
 // would then cut the roads and signed routes of the older region at the newer one's border. So a
@@ -63,14 +64,20 @@ async function* resolveWays(pair: ExtractPair): AsyncGenerator<string> {
 function restoreCutNodes(newerNodes: WayNode[], olderNodes: WayNode[]): WayNode[] {
   const olderIds = olderNodes.map(({ id }) => id);
 
-  function findCutNodes(previous?: WayNode, next?: WayNode): WayNode[] {
+  /** Returns the older nodes between two nodes. An absent argument is that end of the way. */
+  function findGapNodes(previous?: WayNode, next?: WayNode): WayNode[] {
     if (previous && !olderIds.includes(previous.id)) return [];
-    let startIndex = 0;
-    if (previous)
-      startIndex = 1 + (next ? olderIds.indexOf(previous.id) : olderIds.lastIndexOf(previous.id));
+    // A closed way has its last node at the start too.
+    if (previous && !next) return olderNodes.slice(olderIds.lastIndexOf(previous.id) + 1);
+    const startIndex = previous ? olderIds.indexOf(previous.id) + 1 : 0;
     const endIndex = next ? olderIds.indexOf(next.id, startIndex) : olderIds.length;
-    const gapNodes = olderNodes.slice(startIndex, Math.max(startIndex, endIndex));
-    return gapNodes.some(({ position }) => position) ? [] : gapNodes;
+    return endIndex === -1 ? [] : olderNodes.slice(startIndex, endIndex);
+  }
+
+  function findCutNodes(previous?: WayNode, next?: WayNode): WayNode[] {
+    const gapNodes = findGapNodes(previous, next);
+    const isRemovedByEdit = gapNodes.some(({ position }) => position);
+    return isRemovedByEdit ? [] : gapNodes;
   }
 
   return [
@@ -107,10 +114,7 @@ async function findRemovedMemberIds(pair: ExtractPair): Promise<Set<string>> {
   const { workspace, newerPath } = pair;
   const waysPath = await selectByIds(workspace, newerPath, streamDroppedIds());
   const osmIds = new Set<string>();
-  for await (const line of streamOsmiumLines(
-    ['cat', waysPath, '-f', OPL_FORMAT],
-    workspace.signal,
-  )) {
+  for await (const line of streamWayLines(waysPath, workspace.signal)) {
     osmIds.add(`w${parseWay(line).id}`);
   }
   return osmIds;

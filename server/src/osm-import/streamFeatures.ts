@@ -2,12 +2,13 @@ import { writeFile } from 'node:fs/promises';
 
 import type { Feature, LineString, MultiPolygon, Point } from 'geojson';
 
-import { LOCATED_FORMAT, runOsmium, streamOsmiumLines } from './osmium';
+import { LOCATED_FORMAT, streamOsmiumLines } from './osmium';
 import {
   createTemporaryPath,
   selectByIds,
   selectByTags,
   streamMemberWayIds,
+  writeOsmiumOutput,
 } from './selectObjects';
 import type { MergedExtract, OsmTags } from './types';
 
@@ -54,12 +55,7 @@ async function selectWithMemberWays(extract: MergedExtract, tagFilters: string[]
   const matchesPath = await selectByTags(extract, tagFilters);
   const memberIds = streamMemberWayIds(extract, matchesPath, isAreaRelation);
   const membersPath = await selectByIds(extract, extract.locatedPath, memberIds);
-  const outputPath = createTemporaryPath(extract, 'osm.pbf');
-  await runOsmium(
-    ['merge', matchesPath, membersPath, '-f', LOCATED_FORMAT, '-o', outputPath],
-    extract.signal,
-  );
-  return outputPath;
+  return writeOsmiumOutput(extract, ['merge', matchesPath, membersPath], LOCATED_FORMAT);
 }
 
 function isAreaRelation({ type }: OsmTags): boolean {

@@ -1,7 +1,7 @@
+import { sql, type Expression } from 'kysely';
 import intersection from 'lodash/intersection.js';
 import union from 'lodash/union.js';
 import words from 'lodash/words.js';
-import { sql, type Expression } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { isWithinDistance } from '../points/queries';

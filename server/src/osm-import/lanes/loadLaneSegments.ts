@@ -1,8 +1,8 @@
 import { convertToCoordinate, type Coordinate } from '@pedalane/core';
 import { sql } from 'kysely';
 
-import type { WayNode } from '../opl';
 import { formatLineString } from '../../lanes/formatLineString';
+import type { WayNode } from '../opl';
 import { replaceRows } from '../replaceRows';
 import { streamWays } from '../streamWays';
 import type { ImportContext, MergedExtract } from '../types';

@@ -5,9 +5,10 @@ import { isListedByFeed, isWritableByImport } from '../../points/importedStatus'
 import { matchStations } from '../../stations/matchStations';
 
 const isPointStaged = sql`exists (select from staged_points where osm_key = points.osm_key)`;
-const newPoints = sql`
-  staged_points staged where not exists (select from points where osm_key = staged.osm_key)
-`;
+const newPoints = sql`(
+  select * from staged_points staged
+  where not exists (select from points where osm_key = staged.osm_key)
+) new_points`;
 
 export async function createFeatureTable(database: Database): Promise<void> {
   await sql`
@@ -35,7 +36,7 @@ export async function stagePoints(database: Database): Promise<void> {
 export async function linkFeedStations(database: Database): Promise<void> {
   const matches = await matchStations(
     database,
-    sql`select osm_key as key, name, lat, lng from ${newPoints} and category = 'bikeShare'`,
+    sql`select osm_key as key, name, lat, lng from ${newPoints} where category = 'bikeShare'`,
     sql`points.id in (select point_id from feed_stations) and not ${isPointStaged}`,
   );
   await sql`
