@@ -7,6 +7,7 @@ import { pointSchema } from './points';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_EMAIL_LENGTH = 254;
+const MAX_UPDATED_POINT_COUNT = 1000;
 
 /** Zero-width and text-direction marks, which a copy from a mail or a contact card carries. */
 function removeInvisibleCharacters(text: string): string {
@@ -57,7 +58,14 @@ export const sessionResponseSchema = z.object({ token: z.string(), user: userSch
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 
 export const userUpdateSchema = z
-  .object({ displayName: createTextSchema(DISPLAY_NAME_LENGTH), units: unitsSchema })
+  .object({
+    displayName: createTextSchema(DISPLAY_NAME_LENGTH),
+    units: unitsSchema,
+    savedPointIds: z
+      .array(idSchema.toLowerCase())
+      .max(MAX_UPDATED_POINT_COUNT)
+      .describe('Replaces the saved points'),
+  })
   .partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 

@@ -16,7 +16,8 @@ import { getClientAddress } from './rateLimits';
 import { registerSavedPointEndpoints } from './savedPointEndpoints';
 import { deleteSession } from './sessionQueries';
 import { issueSignInCode, signIn } from './signIn';
-import { getUser, updateUser } from './userQueries';
+import { updateAccount } from './updateAccount';
+import { getUser } from './userQueries';
 
 export function registerAuthEndpoints(server: Server, dependencies: ServerDependencies): void {
   registerSignInEndpoints(server, dependencies);
@@ -56,7 +57,7 @@ function registerSignInEndpoints(server: Server, dependencies: ServerDependencie
   );
 }
 
-function registerAccountEndpoints(server: Server, { database }: ServerDependencies): void {
+function registerAccountEndpoints(server: Server, { database, clock }: ServerDependencies): void {
   server.delete(
     '/auth/sessions/current',
     { schema: { summary: 'Sign out', response: { 204: noContentSchema } } },
@@ -76,16 +77,13 @@ function registerAccountEndpoints(server: Server, { database }: ServerDependenci
     '/me',
     {
       schema: {
-        summary: 'Change the display name or the units',
+        summary: 'Change the display name, the units or the saved points',
         body: userUpdateSchema,
         response: { 200: userSchema },
       },
     },
-    async (request) => {
-      const { userId } = getSession(request);
-      await updateUser(database, userId, request.body);
-      return getUser(database, userId);
-    },
+    (request) =>
+      updateAccount(database, getSession(request).userId, request.body, clock.getCurrentTime()),
   );
 
   server.delete(

@@ -40,6 +40,7 @@ describe('the limit of codes for an address', () => {
     const response = await anonymous.post('/auth/codes', { email });
 
     expect(response.json().message).toContain('Try again in 15 min.');
+    expect(response.headers['retry-after']).toBe('900');
   });
 
   it('resets after an hour', async ({ anonymous, clock }) => {

@@ -46,11 +46,15 @@ export async function consumeRateLimit(
   if (requestCount <= MAX_REQUEST_COUNTS[limitName]) return;
 
   const retryAfterS = Math.ceil((expiresAt.getTime() - now.getTime()) / 1000);
-  throw new HttpError(429, {
-    code: 'too_many_requests',
-    message: `Too many requests. Try again in ${Math.ceil(retryAfterS / 60)} min.`,
-    details: { limitName, retryAfterS },
-  });
+  throw new HttpError(
+    429,
+    {
+      code: 'too_many_requests',
+      message: `Too many requests. Try again in ${Math.ceil(retryAfterS / 60)} min.`,
+      details: { limitName, retryAfterS },
+    },
+    { 'retry-after': retryAfterS },
+  );
 }
 
 export async function refundRateLimit(

@@ -66,3 +66,28 @@ describe('GET /me/saved-points', () => {
     expect(points).toMatchObject([{ id, status: 'retired' }]);
   });
 });
+
+describe('PATCH /me with savedPointIds', () => {
+  it('replaces the saved points, keeping the given order', async ({ rider, database }) => {
+    await saveNewPoint(rider, database);
+    const savedPointIds = [await insertTestPoint(database), await insertTestPoint(database)];
+
+    await rider.patch('/me', { savedPointIds });
+
+    expect(await rider.getJson('/me')).toMatchObject({ savedPointIds });
+  });
+
+  it('clears the saved points with an empty list', async ({ rider, database }) => {
+    await saveNewPoint(rider, database);
+
+    const response = await rider.patch('/me', { savedPointIds: [] });
+
+    expect(response.json().savedPointIds).toEqual([]);
+  });
+
+  it('refuses an unknown point', async ({ rider }) => {
+    const response = await rider.patch('/me', { savedPointIds: [randomUUID()] });
+
+    expect(formatStatus(response)).toBe('404 not_found');
+  });
+});

@@ -34,3 +34,24 @@ export async function deleteSavedPoint(
     .where('pointId', '=', pointId)
     .execute();
 }
+
+/** `listSavedPointIds` then returns `pointIds` in their order. */
+export async function replaceSavedPoints(
+  transaction: Database,
+  userId: string,
+  pointIds: string[],
+  now: Date,
+): Promise<void> {
+  await transaction.deleteFrom('savedPoints').where('userId', '=', userId).execute();
+  if (pointIds.length === 0) return;
+  const rows = pointIds.map((pointId, index) => ({
+    userId,
+    pointId,
+    savedAt: new Date(now.getTime() - index),
+  }));
+  await transaction
+    .insertInto('savedPoints')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -53,7 +53,7 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
 export async function updateUser(
   database: Database,
   userId: string,
-  update: UserUpdate,
+  update: Omit<UserUpdate, 'savedPointIds'>,
 ): Promise<void> {
   if (Object.keys(update).length === 0) return;
   await database.updateTable('users').set(update).where('id', '=', userId).execute();

@@ -10,11 +10,11 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, response } = convertToHttpError(error);
+  const { statusCode, response, headers } = convertToHttpError(error);
   if (statusCode >= 500 && !(error instanceof HttpError)) {
     request.log.error({ error: describeErrorForLog(error) }, 'Request failed');
   }
-  void reply.status(statusCode).send(response);
+  void reply.status(statusCode).headers(headers).send(response);
 }
 
 export function handleUnknownRoute(): never {

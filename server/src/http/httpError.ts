@@ -5,6 +5,7 @@ export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly response: ErrorResponse,
+    readonly headers: Record<string, string | number> = {},
   ) {
     super(`Request refused with status ${statusCode} and code ${response.code}`);
   }
