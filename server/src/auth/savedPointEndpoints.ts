@@ -1,8 +1,8 @@
 import { idParamsSchema, savedPointsResponseSchema } from '@pedalane/core';
 
-import { getPoint } from '../contributions/getPoint';
 import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
+import { getPoint } from '../points/getPoint';
 import { findPointsByIds } from '../points/queries';
 import { getSession } from './authentication';
 import { deleteSavedPoint, insertSavedPoint, listSavedPointIds } from './savedPointQueries';

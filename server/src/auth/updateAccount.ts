@@ -1,8 +1,8 @@
 import type { User, UserUpdate } from '@pedalane/core';
 import difference from 'lodash/difference.js';
 
-import { createPointNotFoundError } from '../contributions/errors';
 import type { Database } from '../database/connection';
+import { createPointNotFoundError } from '../points/errors';
 import { findPointsByIds } from '../points/queries';
 import { replaceSavedPoints } from './savedPointQueries';
 import { getUser, lockUser, updateUser } from './userQueries';

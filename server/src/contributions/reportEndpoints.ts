@@ -12,7 +12,7 @@ import { getSession } from '../auth/authentication';
 import { noContentSchema } from '../http/noContent';
 import type { Server, ServerDependencies } from '../http/types';
 import { createResourceOnce } from '../idempotency/createResourceOnce';
-import { getActivePoint } from './getPoint';
+import { getActivePoint } from '../points/getPoint';
 import { assertEditable } from './guards';
 import {
   deleteReport,

@@ -3,9 +3,9 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 
 import type { Database, Tables } from '../database/connection';
+import { getPoint } from '../points/getPoint';
 import { findPointsByIds } from '../points/queries';
 import { createContributionNotFoundError } from './errors';
-import { getPoint } from './getPoint';
 
 type ReportsTable = Tables['reports'];
 type ReportRow = Selectable<ReportsTable>;

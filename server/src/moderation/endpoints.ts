@@ -15,8 +15,8 @@ import {
 } from '@pedalane/core';
 
 import { registerPrivateEndpoints } from '../auth/authentication';
-import { getPoint } from '../contributions/getPoint';
 import type { Server, ServerDependencies } from '../http/types';
+import { getPoint } from '../points/getPoint';
 import { registerInboxEndpoints } from './inboxEndpoints';
 import { applyPointUpdate } from './pointQueries';
 import { getQueuePage, getReportItem, getSubmissionItem } from './queue';
@@ -39,17 +39,35 @@ export function registerModerationEndpoints(
 function registerQueueEndpoints(server: Server, { database }: ServerDependencies): void {
   server.get(
     '/moderation/queue',
-    { schema: { querystring: pageQuerySchema, response: { 200: queueResponseSchema } } },
+    {
+      schema: {
+        summary: 'List the pending submissions and open reports, oldest first',
+        querystring: pageQuerySchema,
+        response: { 200: queueResponseSchema },
+      },
+    },
     ({ query }) => getQueuePage(database, query),
   );
   server.get(
     '/moderation/submissions/:id',
-    { schema: { params: idParamsSchema, response: { 200: submissionQueueItemSchema } } },
+    {
+      schema: {
+        summary: 'Get a submission, with the points near it',
+        params: idParamsSchema,
+        response: { 200: submissionQueueItemSchema },
+      },
+    },
     ({ params }) => getSubmissionItem(database, params.id),
   );
   server.get(
     '/moderation/reports/:id',
-    { schema: { params: idParamsSchema, response: { 200: reportQueueItemSchema } } },
+    {
+      schema: {
+        summary: 'Get a report, with the points near it',
+        params: idParamsSchema,
+        response: { 200: reportQueueItemSchema },
+      },
+    },
     ({ params }) => getReportItem(database, params.id),
   );
 }
@@ -61,17 +79,35 @@ function registerSubmissionDecisionEndpoints(
   const schema = { params: idParamsSchema, response: { 200: submissionSchema } };
   server.post(
     '/moderation/submissions/:id/approve',
-    { schema: { ...schema, body: approveRequestSchema } },
+    {
+      schema: {
+        summary: 'Approve a submission, which creates its point',
+        ...schema,
+        body: approveRequestSchema,
+      },
+    },
     ({ params, body }) => approveSubmission(dependencies, params.id, body),
   );
   server.post(
     '/moderation/submissions/:id/reject',
-    { schema: { ...schema, body: rejectRequestSchema } },
+    {
+      schema: {
+        summary: 'Reject a submission with a reason',
+        ...schema,
+        body: rejectRequestSchema,
+      },
+    },
     ({ params, body }) => rejectSubmission(dependencies, params.id, body),
   );
   server.post(
     '/moderation/submissions/:id/merge',
-    { schema: { ...schema, body: mergeRequestSchema } },
+    {
+      schema: {
+        summary: 'Merge a submission into an existing point',
+        ...schema,
+        body: mergeRequestSchema,
+      },
+    },
     ({ params, body }) => mergeSubmission(dependencies, params.id, body),
   );
 }
@@ -80,17 +116,29 @@ function registerReportDecisionEndpoints(server: Server, dependencies: ServerDep
   const schema = { params: idParamsSchema, response: { 200: reportSchema } };
   server.post(
     '/moderation/reports/:id/resolve',
-    { schema: { ...schema, body: resolveRequestSchema } },
+    {
+      schema: {
+        summary: 'Resolve a report by editing or retiring its point',
+        ...schema,
+        body: resolveRequestSchema,
+      },
+    },
     ({ params, body }) => resolveReport(dependencies, params.id, body),
   );
   server.post(
     '/moderation/reports/:id/dismiss',
-    { schema: { ...schema, body: rejectRequestSchema } },
+    { schema: { summary: 'Dismiss a report with a reason', ...schema, body: rejectRequestSchema } },
     ({ params, body }) => dismissReport(dependencies, params.id, body),
   );
   server.post(
     '/moderation/reports/:id/merge',
-    { schema: { ...schema, body: mergeRequestSchema } },
+    {
+      schema: {
+        summary: 'Resolve a report by merging its point into another',
+        ...schema,
+        body: mergeRequestSchema,
+      },
+    },
     ({ params, body }) => mergeReportedPoint(dependencies, params.id, body),
   );
 }
@@ -101,7 +149,14 @@ function registerPointUpdateEndpoint(
 ): void {
   server.patch(
     '/moderation/points/:id',
-    { schema: { params: idParamsSchema, body: pointUpdateSchema, response: { 200: pointSchema } } },
+    {
+      schema: {
+        summary: 'Edit, verify or retire a point',
+        params: idParamsSchema,
+        body: pointUpdateSchema,
+        response: { 200: pointSchema },
+      },
+    },
     async ({ params, body }) => {
       await applyPointUpdate(database, params.id, body, clock.getCurrentTime());
       return getPoint(database, params.id);

@@ -26,6 +26,7 @@ export function registerInboxEndpoints(
     '/moderation/threads',
     {
       schema: {
+        summary: 'List the open or the answered threads of all senders',
         querystring: moderationThreadsQuerySchema,
         response: { 200: moderationThreadsResponseSchema },
       },
@@ -44,7 +45,13 @@ export function registerInboxEndpoints(
 
   server.get(
     '/moderation/threads/:id',
-    { schema: { params: idParamsSchema, response: { 200: moderationThreadSchema } } },
+    {
+      schema: {
+        summary: 'Get a thread of any sender',
+        params: idParamsSchema,
+        response: { 200: moderationThreadSchema },
+      },
+    },
     async ({ params }) => {
       const thread = await findThread(database, params.id);
       if (!thread) throw createThreadNotFoundError(params.id);
@@ -56,6 +63,7 @@ export function registerInboxEndpoints(
     '/moderation/threads/:id/messages',
     {
       schema: {
+        summary: 'Answer a thread',
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: replyRequestSchema,

@@ -1,9 +1,10 @@
 import type { MergeRequest, RejectRequest, Report, ResolveRequest } from '@pedalane/core';
 
-import { getActivePoint } from '../contributions/getPoint';
 import { getReport, updateReport } from '../contributions/reportQueries';
 import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../http/types';
+import { getActivePoint } from '../points/getPoint';
+import { moveFeedStation } from '../stations/moveFeedStation';
 import { createSelfMergeError } from './errors';
 import { assertDecidable } from './guards';
 import { mergePointTexts } from './mergePointTexts';
@@ -51,6 +52,7 @@ export function mergeReportedPoint(
     const texts = mergePointTexts([draft, point, duplicate]);
     await applyPointUpdate(transaction, pointId, { ...draft, ...texts }, decidedAt);
     await applyPointUpdate(transaction, duplicate.id, { status: 'retired' }, decidedAt);
+    if (point.category === 'bikeShare') await moveFeedStation(transaction, duplicate.id, pointId);
     return updateReport(transaction, id, { status: 'resolved', decidedAt });
   });
 }

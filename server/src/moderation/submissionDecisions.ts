@@ -1,9 +1,9 @@
 import type { ApproveRequest, MergeRequest, RejectRequest, Submission } from '@pedalane/core';
 
-import { getActivePoint } from '../contributions/getPoint';
 import { getSubmission, updateSubmission } from '../contributions/submissionQueries';
 import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../http/types';
+import { getActivePoint } from '../points/getPoint';
 import { assertDecidable } from './guards';
 import { mergePointTexts } from './mergePointTexts';
 import { applyPointUpdate, insertPoint, lockPoints } from './pointQueries';

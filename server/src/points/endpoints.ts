@@ -6,10 +6,10 @@ import {
 } from '@pedalane/core';
 
 import { findRequestSession } from '../auth/authentication';
-import { HttpError } from '../http/httpError';
 import type { Server, ServerDependencies } from '../http/types';
 import { findPointsInBox } from './boxQueries';
-import { findPoint, findPointCreatorId } from './queries';
+import { getPoint } from './getPoint';
+import { findPointCreatorId } from './queries';
 
 export function registerPointEndpoints(server: Server, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -37,14 +37,7 @@ export function registerPointEndpoints(server: Server, dependencies: ServerDepen
     },
     async (request) => {
       const { id } = request.params;
-      const point = await findPoint(database, id);
-      if (!point) {
-        throw new HttpError(404, {
-          code: 'point_not_found',
-          message: 'This place could not be found.',
-          details: { id },
-        });
-      }
+      const point = await getPoint(database, id);
       const session = await findRequestSession(request, dependencies);
       if (!session?.isModerator) return point;
       return { ...point, createdBy: await findPointCreatorId(database, id) };

@@ -3,12 +3,6 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database } from '../database/connection';
 
-/** Returns the point, active or retired, without `createdBy`. */
-export async function findPoint(database: Database, id: string): Promise<Point | undefined> {
-  const [point] = await findPointsByIds(database, [id]);
-  return point;
-}
-
 /** Returns the points, active or retired, in the order of `ids`. */
 export function findPointsByIds(database: Database, ids: string[]): Promise<Point[]> {
   return selectPoints(database, sql`select * from unnest(${ids}::uuid[]) with ordinality`);

@@ -34,13 +34,17 @@ export async function matchStations(
   pointCondition: Expression<unknown>,
 ): Promise<StationMatch[]> {
   const stationLocation = sql`st_point(station.lng, station.lat, 4326)`;
+  // A feed under a new URL gets its own points back, even where a merged duplicate is nearer.
+  const hasSameStationId = sql`
+    exists (select from feed_stations where point_id = points.id and station_id = station.key)
+  `;
   const { rows: pairs } = await sql<CandidatePair>`
     select station.key, station.name as station_name, points.id as point_id, points.name as point_name,
       st_distance(points.location::geography, ${stationLocation}::geography) as distance_m
     from (${stations}) station
     join points on points.category = 'bikeShare' and ${isWithinDistance(stationLocation, MAX_MATCH_DISTANCE_M)}
     where ${pointCondition}
-    order by distance_m, station.key, points.id
+    order by ${hasSameStationId} desc, distance_m, station.key, points.id
   `.execute(database);
 
   const matchedKeys = new Set<string>();

@@ -1,11 +1,12 @@
 import type { Point } from '@pedalane/core';
 
 import type { Database } from '../database/connection';
-import { findPoint } from '../points/queries';
 import { createPointNotFoundError, createPointRetiredError } from './errors';
+import { findPointsByIds } from './queries';
 
+/** Returns the point, active or retired, without `createdBy`. Throws 404 for an unknown `id`. */
 export async function getPoint(database: Database, id: string): Promise<Point> {
-  const point = await findPoint(database, id);
+  const [point] = await findPointsByIds(database, [id]);
   if (!point) throw createPointNotFoundError(id);
   return point;
 }
