@@ -12,7 +12,13 @@ import { searchPlaces } from './searchPlaces';
 export function registerGeocodingEndpoints(server: Server, { database }: ServerDependencies): void {
   server.get(
     '/geocode',
-    { schema: { querystring: geocodeQuerySchema, response: { 200: geocodeResponseSchema } } },
+    {
+      schema: {
+        summary: 'Search for addresses, streets, places and points',
+        querystring: geocodeQuerySchema,
+        response: { 200: geocodeResponseSchema },
+      },
+    },
     async ({ query: { q, lat, lng } }) => {
       const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
       return { results: await searchPlaces(database, q, position) };
@@ -21,7 +27,13 @@ export function registerGeocodingEndpoints(server: Server, { database }: ServerD
 
   server.get(
     '/reverse',
-    { schema: { querystring: reverseQuerySchema, response: { 200: reverseResponseSchema } } },
+    {
+      schema: {
+        summary: 'Get the address nearest to a position',
+        querystring: reverseQuerySchema,
+        response: { 200: reverseResponseSchema },
+      },
+    },
     async ({ query }) => ({ address: await describePosition(database, query) }),
   );
 }
