@@ -19,8 +19,8 @@ const mockNativeMap = {
 };
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View: HostView } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View: HostView } = jest.requireActual('react-native');
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',
@@ -54,7 +54,6 @@ function renderReadyMap(props) {
 }
 
 beforeEach(() => jest.clearAllMocks());
-afterEach(() => jest.useRealTimers());
 
 it('uses the Google provider', () => {
   render(createMap());
@@ -106,6 +105,14 @@ describe('once the map is ready', () => {
     expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(2);
   });
 
+  it('moves the camera again when Android restores the map', () => {
+    renderReadyMap();
+
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+
+    expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(2);
+  });
+
   it('leaves a camera that the rider has moved when the padding changes', () => {
     renderReadyMap();
     fireEvent(screen.getByTestId('map'), 'regionChangeStart', {}, { isGesture: true });
@@ -131,7 +138,6 @@ describe('once the map is ready', () => {
 });
 
 it("stops tracking a marker's view after the first draw", () => {
-  jest.useFakeTimers();
   renderReadyMap({ markers: [marker] });
 
   act(() => jest.runOnlyPendingTimers());
@@ -148,6 +154,17 @@ it('reports the position where a dragged marker is dropped', () => {
   });
 
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+});
+
+it("reports a tap on one of Google's labels as a tap on the map", () => {
+  const onPress = jest.fn();
+  renderReadyMap({ onPress });
+
+  fireEvent(screen.getByTestId('map'), 'poiClick', {
+    nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
+  });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });
 
 it("keeps a line's coordinates while its positions are unchanged", () => {

@@ -31,14 +31,15 @@ export function GoogleMapView({
   const mapRef = useRef<NativeMapView>(null);
   const targetAtLastGesture = useRef<CameraTarget>(null);
   const [initialCamera] = useState(() => convertToCamera(cameraTarget));
-  const [isReady, setIsReady] = useState(false);
+  // Android restores the map, and reports it ready again, each time that its screen is uncovered.
+  const [readyCount, setReadyCount] = useState(0);
 
-  // A change of padding cancels a camera animation on Android, so the camera moves again.
+  // On Android, a restoration or a change of padding cancels an animation, so the camera moves again.
   useEffect(() => {
-    if (isReady && mapRef.current && cameraTarget !== targetAtLastGesture.current) {
+    if (readyCount > 0 && mapRef.current && cameraTarget !== targetAtLastGesture.current) {
       moveCamera(mapRef.current, cameraTarget, isAnimated);
     }
-  }, [isReady, cameraTarget, isAnimated, top, bottom]);
+  }, [readyCount, cameraTarget, isAnimated, top, bottom]);
 
   function reportViewport(): void {
     // readViewport rejects when the map unmounts before it answers.
@@ -54,7 +55,7 @@ export function GoogleMapView({
       customMapStyle={mapStyle}
       initialCamera={initialCamera}
       // Android can crash when it gets a padding before the map is ready.
-      mapPadding={isReady ? { top, bottom, left: spacing.sm, right: spacing.sm } : undefined}
+      mapPadding={readyCount > 0 ? { top, bottom, left: spacing.sm, right: spacing.sm } : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -66,7 +67,7 @@ export function GoogleMapView({
       moveOnMarkerPress={false}
       poiClickEnabled={false}
       onMapReady={() => {
-        setIsReady(true);
+        setReadyCount((count) => count + 1);
         reportViewport();
       }}
       onRegionChangeStart={(_region, { isGesture }) => {
@@ -76,6 +77,8 @@ export function GoogleMapView({
       }}
       onRegionChangeComplete={reportViewport}
       onPress={(event) => onPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
+      // iOS ignores `poiClickEnabled`, and reports a tap on one of Google's labels only here.
+      onPoiClick={(event) => onPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
       onLongPress={(event) => onLongPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
     >
       {lines?.map((line) => (
