@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import noop from 'lodash/noop';
 import {
   createContext,
   useEffect,
@@ -13,9 +14,11 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { fetchUser, revokeToken } from '@/lib/api/account';
 import { authorizeRequests } from '@/lib/api/client';
 import type { Credentials, SessionUser } from '@/lib/session/credentials';
+import { savedPointsEntry } from '@/lib/session/savedPointsEntry';
 import { openSessionStore, type SessionStore } from '@/lib/session/sessionStore';
 
 import { useHttpClient } from './ApiContext';
+import { useLocalStore } from './LocalStoreContext';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -69,6 +72,7 @@ function useCredentials(): Credentials {
 function SessionSync(): ReactNode {
   const client = useHttpClient();
   const queryClient = useQueryClient();
+  const store = useLocalStore();
   const sessionStore = useSessionStore();
   const { session, unrevokedTokens } = useCredentials();
   const userId = session?.user.id;
@@ -76,6 +80,11 @@ function SessionSync(): ReactNode {
   useEffect(() => {
     void queryClient.resetQueries({ queryKey: [ACCOUNT_QUERY_SCOPE] });
   }, [queryClient, userId]);
+
+  useEffect(() => {
+    // After a failed write the list stays hidden from other users, and the next launch clears it.
+    if (!userId) store.updateValue(savedPointsEntry, () => null).catch(noop);
+  }, [store, userId]);
 
   useQuery({
     queryKey: [USER_QUERY_SCOPE, userId],

@@ -3,7 +3,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { SessionExpiryPrompt } from '@/components/account/SessionExpiryPrompt';
+import { SessionExpiryHandler } from '@/components/account/SessionExpiryHandler';
 import { ResumeRideOffer } from '@/components/ride/ResumeRideOffer';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { MapScreen } from '@/screens/MapScreen';
@@ -22,7 +22,7 @@ const Tabs = createBottomTabNavigator({
     <>
       {children}
       <ResumeRideOffer />
-      <SessionExpiryPrompt />
+      <SessionExpiryHandler />
     </>
   ),
   screenOptions: { headerShown: false },
@@ -30,7 +30,8 @@ const Tabs = createBottomTabNavigator({
 });
 
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // By default iOS 26 goes back on a swipe anywhere, which competes with a pan of a screen's map.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: { Tabs, ...plannerScreens, ...rideScreens, ...accountScreens, ...moderationScreens },
 });
 

@@ -17,18 +17,20 @@ import {
 import { createSubmission, DRAFT } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
 import { findRoutes, openPlanner, pressButton } from '@/test/plannerActions';
+import { renderApp } from '@/test/renderApp';
 import { mockRouteApi, mostLanesOption } from '@/test/routeFixtures';
 import { createSignedInServices, SESSION_TOKEN } from '@/test/session';
 
-async function signOut() {
+async function confirmSignOut() {
   await pressButton('Sign out');
   await confirmAction('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
 }
 
-async function deleteAccount() {
-  await pressButton('Delete account');
-  await pressButton('Delete my account');
+async function changeName() {
+  await pressButton('Change your name');
+  await fillField('Name', 'Ada Stone');
+  await pressButton('Save changes');
 }
 
 it('opens signed in while offline', async () => {
@@ -75,8 +77,14 @@ it("keeps a guest's units through a restart", async () => {
   await chooseOption('Miles');
   await screen.findByRole('radio', { name: 'Miles', checked: true });
 
-  screen.unmount();
+  await screen.unmountAsync();
   await openProfile(services);
+
+  expect(screen.getByRole('radio', { name: 'Miles' })).toBeChecked();
+});
+
+it("takes the account's units when only the keychain has survived a reinstall", async () => {
+  await openProfile(await createSignedInServices({ units: 'mi' }));
 
   expect(screen.getByRole('radio', { name: 'Miles' })).toBeChecked();
 });
@@ -94,19 +102,29 @@ it('shows a changed name while it waits to be sent', async () => {
   mockApi.onPatch('/me').reply(503);
   await openProfile(await createSignedInServices());
 
-  await pressButton('Change your name');
-  await fillField('Name', 'Ada Stone');
-  await pressButton('Save changes');
+  await changeName();
 
   expect(await screen.findByText('Ada Stone')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+it("shows the server's message when a waiting name is refused", async () => {
+  mockApi.onPatch('/me').reply(400, { code: 'invalid_request', message: 'Name too long.' });
+  const { connectivity } = await openProfile(await createSignedInServices());
+  act(() => connectivity.setOnline(false));
+  await changeName();
+  await screen.findByText('Waiting to send');
+
+  act(() => connectivity.setOnline(true));
+
+  expect(await screen.findByText('Name too long.')).toBeOnTheScreen();
 });
 
 it('revokes the token of an offline sign-out when the connection returns', async () => {
   mockApi.onDelete('/auth/sessions/current').reply(204);
   const { connectivity } = await openProfile(await createSignedInServices());
   act(() => connectivity.setOnline(false));
-  await signOut();
+  await confirmSignOut();
 
   act(() => connectivity.setOnline(true));
 
@@ -122,7 +140,7 @@ it("clears the user's cached lists on sign-out", async () => {
   await screen.findByText(DRAFT.name);
   await pressButton('Back');
 
-  await signOut();
+  await confirmSignOut();
 
   await pressButton('Sign in');
   await completeSignIn();
@@ -132,29 +150,93 @@ it("clears the user's cached lists on sign-out", async () => {
   expect(screen.queryByText(DRAFT.name)).not.toBeOnTheScreen();
 });
 
-it('clears the outbox and the recent destinations with the account', async () => {
-  await AsyncStorage.setItem(
-    recentDestinationsEntry.key,
-    JSON.stringify([{ lat: 52, lng: 5, label: 'Home' }]),
-  );
-  mockApi.onPatch('/me').reply(503);
-  mockApi.onDelete().reply(204);
-  await openProfile(await createSignedInServices());
-  await chooseOption('Miles');
+describe('account deletion', () => {
+  let services;
 
-  await deleteAccount();
+  beforeEach(async () => {
+    await AsyncStorage.setItem(
+      recentDestinationsEntry.key,
+      JSON.stringify([{ lat: 52, lng: 5, label: 'Home' }]),
+    );
+    mockApi.onPatch('/me').reply(503);
+    services = await openProfile(await createSignedInServices());
+    await chooseOption('Miles');
+  });
 
-  await screen.findByRole('button', { name: 'Sign in' });
-  expect(await AsyncStorage.getItem(outboxEntry.key)).toBe('[]');
-  expect(await AsyncStorage.getItem(recentDestinationsEntry.key)).toBe('[]');
-});
+  async function confirmDeletion() {
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+  }
 
-it('stays signed in when the deletion fails', async () => {
-  mockApi.onDelete('/me').timeout();
-  await openProfile(await createSignedInServices());
+  async function countStoredData() {
+    const countItems = async ({ key }) => JSON.parse(await AsyncStorage.getItem(key)).length;
+    return {
+      outboxItems: await countItems(outboxEntry),
+      destinations: await countItems(recentDestinationsEntry),
+    };
+  }
 
-  await deleteAccount();
+  async function restartApp() {
+    await screen.unmountAsync();
+    await renderApp(services);
+  }
 
-  expect(await screen.findByText('No connection')).toBeOnTheScreen();
-  expect(screen.getByText('ada@example.com')).toBeOnTheScreen();
+  it('clears the outbox and the recent destinations', async () => {
+    mockApi.onDelete().reply(204);
+
+    await confirmDeletion();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(await countStoredData()).toEqual({ outboxItems: 0, destinations: 0 });
+  });
+
+  it('opens sign-in and clears nothing when the token has expired', async () => {
+    mockApi.onGet('/me').reply(401);
+    mockApi.onDelete('/me').reply(401);
+
+    await confirmDeletion();
+
+    await screen.findByText(/^You were signed out/);
+    expect(await countStoredData()).toEqual({ outboxItems: 1, destinations: 1 });
+  });
+
+  describe('without a response', () => {
+    beforeEach(async () => {
+      mockApi.onDelete('/me').timeout();
+      await confirmDeletion();
+      await screen.findByText('No connection');
+    });
+
+    it('stays signed in', () => {
+      expect(screen.getByText('ada@example.com')).toBeOnTheScreen();
+    });
+
+    it.each([
+      ['a retry', () => pressButton('Delete my account')],
+      ['the next launch', restartApp],
+    ])('clears the stored data when %s finds the account deleted', async (_name, sendRequest) => {
+      mockApi.onGet('/me').reply(401);
+
+      await sendRequest();
+
+      await waitFor(async () =>
+        expect(await countStoredData()).toEqual({ outboxItems: 0, destinations: 0 }),
+      );
+    });
+
+    it('clears nothing when the account still exists and its token expires later', async () => {
+      await restartApp();
+      await waitFor(async () =>
+        expect(await services.tokenStore.readToken(CREDENTIALS_KEY)).not.toContain(
+          'isDeletionSent',
+        ),
+      );
+      mockApi.onGet('/me').reply(401);
+
+      await restartApp();
+
+      await screen.findByText(/^You were signed out/);
+      expect(await countStoredData()).toEqual({ outboxItems: 1, destinations: 1 });
+    });
+  });
 });

@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { savedPointsEntry } from '@/lib/session/savedPointsEntry';
 import { completeSignIn, openProfile, serveAccountLists, serveSignIn } from '@/test/accountActions';
 import { openMapTab, pressMarker, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
@@ -14,8 +16,9 @@ beforeEach(() => serveMapData([point]));
 
 async function openSavedPoints(savedPoints) {
   serveAccountLists({ savedPoints });
-  await openProfile(await createSignedInServices());
+  const services = await openProfile(await createSignedInServices());
   await pressButton('Saved points');
+  return services;
 }
 
 it('saves the point of the sheet once a guest has signed in', async () => {
@@ -72,4 +75,37 @@ it.each(['From', 'To'])('offers saved points in the planner field %s', async (la
   await pressButton(/^Library rack/);
 
   expect(await screen.findByRole('button', { name: `${label}: Library rack` })).toBeOnTheScreen();
+});
+
+it("shows the server's message when a removal is refused", async () => {
+  mockApi.onDelete(pointPath).reply(400, { code: 'invalid_request', message: 'Not possible.' });
+  await openSavedPoints([point]);
+
+  await pressButton('Remove Library rack from saved points');
+
+  expect(await screen.findByText('Not possible.')).toBeOnTheScreen();
+});
+
+it('offers a route to a saved point after an offline launch', async () => {
+  const services = await openSavedPoints([point]);
+  await screen.findByText('Library rack');
+  await screen.unmountAsync();
+  services.connectivity.setOnline(false);
+  await openProfile(services);
+  await pressButton('Saved points');
+
+  await pressButton(/^Library rack/);
+
+  expect(await screen.findByRole('button', { name: 'Route here' })).toBeOnTheScreen();
+});
+
+it('clears the stored list on sign-out', async () => {
+  await openSavedPoints([point]);
+  await screen.findByText('Library rack');
+  await pressButton('Back');
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await waitFor(async () => expect(await AsyncStorage.getItem(savedPointsEntry.key)).toBe('null'));
 });

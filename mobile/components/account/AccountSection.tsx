@@ -3,12 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmActionSheet } from '@/components/forms/ConfirmActionSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { useSessionStore } from '@/contexts/SessionContext';
 import { useAccountActions } from '@/lib/hooks/useAccountActions';
 import { t } from '@/lib/i18n';
 
 /** Sign-out and account deletion. Both ask first. */
 export function AccountSection({ userId }: { userId: string }): ReactNode {
-  const { signOut, deleteAccount } = useAccountActions();
+  const { endSession } = useSessionStore();
+  const { deleteAllData } = useAccountActions();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -33,7 +35,7 @@ export function AccountSection({ userId }: { userId: string }): ReactNode {
           title={t('account.signOut.title')}
           message={t('account.signOut.message')}
           confirmLabel={t('account.signOut.confirm')}
-          onConfirm={signOut}
+          onConfirm={endSession}
           onClose={closeSheet}
         />
       )}
@@ -42,7 +44,7 @@ export function AccountSection({ userId }: { userId: string }): ReactNode {
           title={t('account.deletion.title')}
           message={t('account.deletion.message')}
           confirmLabel={t('account.deletion.confirm')}
-          onConfirm={() => deleteAccount(userId)}
+          onConfirm={() => deleteAllData(userId)}
           onClose={closeSheet}
         />
       )}

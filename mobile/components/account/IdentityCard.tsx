@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ErrorText } from '@/components/forms/ErrorText';
 import { EntryStatus } from '@/components/outbox/EntryStatus';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -47,6 +48,7 @@ export function UserCard({ user }: { user: SessionUser }): ReactNode {
               <EntryStatus item={nameItem} />
             </View>
           )}
+          <ErrorText message={nameItem?.refusal?.message} />
         </View>
         <IconButton
           icon="pencil-outline"

@@ -52,7 +52,7 @@ export function SavedPointRow({ record, item }: SavedPointEntry): ReactNode {
                 <EntryStatus item={item} />
               </View>
             )}
-            {error && <ErrorText message={describeRequestError(error)} />}
+            <ErrorText message={error ? describeRequestError(error) : item?.refusal?.message} />
           </View>
         </PressTarget>
         <IconButton

@@ -4,7 +4,7 @@ import { useHttpClient } from '@/contexts/ApiContext';
 import { useLocalStore } from '@/contexts/LocalStoreContext';
 import { useOutbox } from '@/contexts/OutboxContext';
 import { useSessionStore } from '@/contexts/SessionContext';
-import { createSession, deleteUser, requestSignInCode } from '@/lib/api/account';
+import { createSession, deleteUser, fetchUser, requestSignInCode } from '@/lib/api/account';
 import { createProfileRecord } from '@/lib/outbox/outboxItem';
 import { recentDestinationsEntry } from '@/lib/planner/recentDestinations';
 
@@ -14,9 +14,10 @@ interface AccountActions {
   requestCode: (email: string) => Promise<void>;
   /** A new account takes the phone's units, and the phone takes those of an existing account. */
   signIn: (email: string, code: string) => Promise<void>;
-  signOut: () => Promise<void>;
   setUnits: (units: Units) => Promise<void>;
-  deleteAccount: (userId: string) => Promise<void>;
+  /** Deletes the account on the server, and then its data on the phone. */
+  deleteAllData: (userId: string) => Promise<void>;
+  deleteLocalData: (userId: string) => Promise<void>;
 }
 
 export function useAccountActions(): AccountActions {
@@ -26,6 +27,11 @@ export function useAccountActions(): AccountActions {
   const outbox = useOutbox();
   const currentUnits = useDistanceUnits();
 
+  async function deleteLocalData(userId: string): Promise<void> {
+    await outbox.clearUserItems(userId);
+    await store.updateValue(recentDestinationsEntry, () => []);
+  }
+
   return {
     requestCode: (email) => requestSignInCode(client, email),
     signIn: async (email, code) => {
@@ -34,18 +40,18 @@ export function useAccountActions(): AccountActions {
       await store.updateValue(distanceUnitsEntry, () => session.user.units);
       await sessionStore.startSession(session);
     },
-    signOut: sessionStore.endSession,
     setUnits: async (units) => {
       await store.updateValue(distanceUnitsEntry, () => units);
       if (sessionStore.getUserId()) await outbox.saveRecord(createProfileRecord('units', units));
     },
-    deleteAccount: async (userId) => {
+    deleteAllData: async (userId) => {
+      // Checks the token first, so that the 401 of an expired one cannot pass for a deletion.
+      await fetchUser(client);
+      await sessionStore.markDeletionSent();
       await deleteUser(client);
-      await Promise.all([
-        sessionStore.endSession(),
-        outbox.clearUserItems(userId),
-        store.updateValue(recentDestinationsEntry, () => []),
-      ]);
+      await deleteLocalData(userId);
+      await sessionStore.endSession();
     },
+    deleteLocalData,
   };
 }

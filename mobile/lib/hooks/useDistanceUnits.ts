@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import { useStoredValue } from '@/contexts/LocalStoreContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import type { DistanceUnits } from '@/lib/format/distance';
 import type { StoreEntry } from '@/lib/storage/localStore';
 
@@ -12,9 +13,10 @@ export const distanceUnitsEntry: StoreEntry<DistanceUnits | null> = {
   defaultValue: null,
 };
 
-/** Returns the rider's choice, or the units of the phone's region. */
+/** Returns the rider's choice on this phone, else the account's, else the units of the region. */
 export function useDistanceUnits(): DistanceUnits {
-  return useStoredValue(distanceUnitsEntry) ?? getRegionUnits();
+  const user = useSignedInUser();
+  return useStoredValue(distanceUnitsEntry) ?? user?.units ?? getRegionUnits();
 }
 
 function getRegionUnits(): DistanceUnits {

@@ -6,13 +6,14 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState } fro
 import { BackHandler } from 'react-native';
 
 import { usePoint } from './usePoint';
+import { useSavedPoints } from './useSavedPoints';
 
 /** `pointId` centres the Map tab on that point and opens its sheet. */
 export type MapParams = { pointId?: string } | undefined;
 
 interface MapSelection {
   openSheet: 'point' | 'stack' | undefined;
-  /** The cached point until `pointQuery` has data. */
+  /** The cached or saved point until `pointQuery` has data. */
   point: Point | undefined;
   pointQuery: UseQueryResult<Point>;
   /** Points at one position, for the rider to choose from. */
@@ -30,7 +31,9 @@ export function useMapSelection(
   const navigation = useNavigation<BottomTabNavigationProp<{ Map: MapParams }>>();
   const [stackPoints, setStackPoints] = useState<Point[]>([]);
   const pointQuery = usePoint(pointId);
-  const point = pointQuery.data ?? cachedPoints.find(({ id }) => id === pointId);
+  const savedPoints = useSavedPoints().entries.map(({ record }) => record.write.point);
+  const point =
+    pointQuery.data ?? [...cachedPoints, ...savedPoints].find(({ id }) => id === pointId);
   const stackSheet = stackPoints.length > 0 ? 'stack' : undefined;
   const openSheet = pointId ? 'point' : stackSheet;
 

@@ -1,11 +1,16 @@
 import type { Point } from '@pedalane/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+import { useEffect } from 'react';
 
+import { useLocalStore } from '@/contexts/LocalStoreContext';
 import { useOutbox, useOutboxItems } from '@/contexts/OutboxContext';
 import { useSignedInUser } from '@/contexts/SessionContext';
 import { fetchSavedPoints } from '@/lib/api/account';
+import { selectPointsToStore } from '@/lib/map/pointCache';
 import { mergeListEntries, type ListEntry } from '@/lib/outbox/listEntries';
 import { createRecord, type WriteOfKind } from '@/lib/outbox/outboxItem';
+import { savedPointsEntry } from '@/lib/session/savedPointsEntry';
 
 import { useAccountList, type AccountList } from './useAccountList';
 
@@ -13,10 +18,21 @@ export type SavedPointEntry = ListEntry<WriteOfKind<'savedPoint'>, Point>;
 
 /** Last saved first, retired points included. Empty for a guest. */
 export function useSavedPoints(): AccountList<SavedPointEntry> {
-  const enabled = useSignedInUser() !== null;
-  const query = useAccountList('savedPoints', fetchSavedPoints, { enabled });
+  const store = useLocalStore();
+  const userId = useSignedInUser()?.id;
+  const query = useAccountList('savedPoints', fetchSavedPoints, { enabled: userId !== undefined });
+  const storedList = store.getValue(savedPointsEntry);
   const items = useOutboxItems(['savedPoint']);
-  return { query, entries: mergeListEntries(query.data ?? [], items, convertToWrite) };
+
+  useEffect(() => {
+    if (!userId || !query.data) return;
+    const points = selectPointsToStore(query.data);
+    // After a failed write, an offline launch only shows an older list.
+    store.updateValue(savedPointsEntry, () => ({ userId, points })).catch(noop);
+  }, [query.data, store, userId]);
+
+  const storedPoints = storedList && storedList.userId === userId ? storedList.points : [];
+  return { query, entries: mergeListEntries(query.data ?? storedPoints, items, convertToWrite) };
 }
 
 /** The mutation takes whether `point` is to be saved. It fails only if the phone cannot store it. */

@@ -8,7 +8,12 @@ export const CREDENTIALS_KEY = 'credentials.v1';
 const sessionUserSchema = userSchema.omit({ savedPointIds: true });
 export type SessionUser = z.infer<typeof sessionUserSchema>;
 
-const sessionSchema = z.object({ token: z.string(), user: sessionUserSchema });
+const sessionSchema = z.object({
+  token: z.string(),
+  user: sessionUserSchema,
+  /** While true, a 401 means that the account is deleted and the response to that was lost. */
+  isDeletionSent: z.boolean().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 /** One value, so that an interrupted write cannot pair a token with another user. */

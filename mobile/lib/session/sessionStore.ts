@@ -18,15 +18,16 @@ export interface SessionStore {
   /** Returns null for a guest. */
   getUserId: () => string | null;
   startSession: (session: Session) => Promise<void>;
-  /** Does nothing unless `user` is the one who is signed in. */
+  /** Takes the server's copy of the signed-in user, which also resets `isDeletionSent`. */
   updateUser: (user: SessionUser) => Promise<void>;
+  markDeletionSent: () => Promise<void>;
   /** Signs out, and adds the token to `unrevokedTokens`. */
   endSession: () => Promise<void>;
   markTokenRevoked: (token: string) => Promise<void>;
   /** Signs out if `token` is the current one, so parallel 401s cause one expiry event. */
   expireToken: (token: string) => void;
   subscribe: (onChange: () => void) => Unsubscribe;
-  subscribeToExpiry: (onExpiry: (user: SessionUser) => void) => Unsubscribe;
+  subscribeToExpiry: (onExpiry: (session: Session) => void) => Unsubscribe;
 }
 
 /** Reads the secure store once. A change is visible at once, and its promise resolves when stored. */
@@ -35,7 +36,7 @@ export async function openSessionStore(
   generateGuestToken: () => string,
 ): Promise<SessionStore> {
   const changes = createEmitter();
-  const expiries = createEmitter<SessionUser>();
+  const expiries = createEmitter<Session>();
   const storedText = await tokenStore.readToken(CREDENTIALS_KEY);
   const storedCredentials = credentialsSchema.safeParse(attempt(JSON.parse, storedText)).data;
   let credentials = storedCredentials ?? {
@@ -58,7 +59,12 @@ export async function openSessionStore(
     startSession: (session) => updateCredentials({ session }),
     updateUser: async (user) => {
       const { session } = credentials;
-      if (session?.user.id === user.id) await updateCredentials({ session: { ...session, user } });
+      if (session?.user.id !== user.id) return;
+      await updateCredentials({ session: { token: session.token, user } });
+    },
+    markDeletionSent: async () => {
+      const { session } = credentials;
+      if (session) await updateCredentials({ session: { ...session, isDeletionSent: true } });
     },
     endSession: async () => {
       const { session, unrevokedTokens } = credentials;
@@ -75,7 +81,7 @@ export async function openSessionStore(
       if (session?.token !== token) return;
       // After a failed write, the next launch gets the same 401.
       updateCredentials({ session: null }).catch(noop);
-      expiries.emit(session.user);
+      expiries.emit(session);
     },
     subscribe: changes.subscribe,
     subscribeToExpiry: expiries.subscribe,
