@@ -20,6 +20,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    // Real timers of React Navigation and FlashList would update state outside `act`.
+    fakeTimers: { enableGlobally: true },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transformIgnorePatterns: [

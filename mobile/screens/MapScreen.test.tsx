@@ -100,7 +100,7 @@ describe('camera', () => {
     await openMapTab();
     settleCamera(OTHER_CAMERA);
     await screen.findByText(EMPTY_AREA_TITLE);
-    screen.unmount();
+    await screen.unmountAsync();
 
     await launchWithLocationDenied();
 
@@ -273,7 +273,7 @@ describe('offline after a restart', () => {
   beforeEach(async () => {
     services = await openMapTab();
     await screen.findByLabelText(RACK_LABEL);
-    screen.unmount();
+    await screen.unmountAsync();
     services.connectivity.setOnline(false);
     await openMapTab(services);
     await screen.findByText('No connection');

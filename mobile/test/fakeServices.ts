@@ -30,6 +30,5 @@ function createMemoryTokenStore(): TokenStore {
   return {
     readToken: (key) => Promise.resolve(tokens.get(key) ?? null),
     writeToken: (key, token) => Promise.resolve(void tokens.set(key, token)),
-    deleteToken: (key) => Promise.resolve(void tokens.delete(key)),
   };
 }

@@ -5,7 +5,7 @@ import {
   type Point,
   type Position,
 } from '@pedalane/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { computeScreenBox, type MapCamera } from '@/lib/map/mapArea';
 import { matchesCategories } from '@/lib/map/pointCache';
@@ -53,7 +53,7 @@ export function settleCamera(change: Partial<MapCamera> = {}): void {
 }
 
 export async function pressMarker(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 /** Returns the labels of all markers but the rider's. */

@@ -1,7 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { GeocodeResult } from '@pedalane/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '@/lib/device/location';
 import type { Place } from '@/lib/planner/place';
@@ -34,7 +32,7 @@ export async function openPlanner({
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export function createSearchResult(place: Place): GeocodeResult {
@@ -85,7 +83,7 @@ export function createDeferredReply(): DeferredReply {
     sendReply: async (body) => {
       resolveReply([200, body]);
       // React Query notifies its observers from a timer.
-      await act(() => setTimeout(50));
+      await act(() => jest.advanceTimersByTimeAsync(50));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -7,15 +7,12 @@ import { AppProviders } from '@/AppProviders';
 
 import { createFakeServices, type FakeServices } from './fakeServices';
 
-// jest-expo's stub of the native module returns undefined.
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-
 const phoneMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-/** Launches the whole app. For a restart, call `screen.unmount()` and pass the same services again. */
+/** Launches the whole app. For a restart, call `screen.unmountAsync()` and pass the same services again. */
 export async function renderApp(
   services: FakeServices = createFakeServices(),
 ): Promise<FakeServices> {
@@ -32,8 +29,5 @@ export async function renderWithProviders(
 }
 
 async function renderOnPhone(element: ReactElement): Promise<void> {
-  render(<SafeAreaProvider initialMetrics={phoneMetrics}>{element}</SafeAreaProvider>);
-  // Flushes the promises of StartupGate, and then those of SessionProvider.
-  await act(() => Promise.resolve());
-  await act(() => Promise.resolve());
+  await renderAsync(<SafeAreaProvider initialMetrics={phoneMetrics}>{element}</SafeAreaProvider>);
 }

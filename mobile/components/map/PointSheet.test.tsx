@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { lightColors } from '@/constants/colors';
@@ -81,8 +81,6 @@ it('opens the planner with the point as its destination', async () => {
 });
 
 describe('station availability', () => {
-  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
   it('shows fresh counts in colour, with the time of the report', async () => {
     const station = createStation();
     const time = formatClockTime(new Date(station.stationStatus.reportedAt));
@@ -105,10 +103,9 @@ describe('station availability', () => {
     await openSheet(createStation({ ageMs: 14 * MINUTE_MS }));
     expect(screen.getByText('7')).not.toHaveStyle(greyText);
 
-    const laterMs = Date.now() + MINUTE_MS;
-    jest.spyOn(Date, 'now').mockReturnValue(laterMs);
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
 
-    await waitFor(() => expect(screen.getByText('7')).toHaveStyle(greyText));
+    expect(screen.getByText('7')).toHaveStyle(greyText);
   });
 
   it('omits the docks when the feed counts none', async () => {

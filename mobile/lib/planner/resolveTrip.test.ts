@@ -3,8 +3,6 @@ import { routeDestination, routeOrigin } from '@/test/routeFixtures';
 
 import { FIRST_FIX_TIMEOUT_MS, LocationTimeoutError, resolveTrip } from './resolveTrip';
 
-jest.useFakeTimers();
-
 it('resolves the current location as a destination', async () => {
   const location = createFakeLocation(jest.fn());
   location.emitFix(routeOrigin);

@@ -13,7 +13,6 @@ const newOption = createRouteOption([
 ]);
 
 // No timer fires unless a test advances it, as on Android with the screen locked.
-jest.useFakeTimers();
 
 function startSession({ canLocate = true } = {}) {
   const services = createFakeServices();

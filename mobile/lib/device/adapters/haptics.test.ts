@@ -4,7 +4,6 @@ import { Vibration } from 'react-native';
 import { deviceHaptics } from './haptics';
 
 jest.mock('expo-haptics');
-jest.useFakeTimers();
 
 it('plays the warning pattern and a long vibration for a warning', async () => {
   deviceHaptics.playWarning();

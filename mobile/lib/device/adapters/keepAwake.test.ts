@@ -3,7 +3,6 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deviceKeepAwake } from './keepAwake';
 
 jest.mock('expo-keep-awake');
-jest.useFakeTimers();
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -21,7 +21,7 @@ function createLocation(timestamp, coords = {}) {
 }
 
 function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(async () => {

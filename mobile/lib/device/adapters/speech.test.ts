@@ -12,7 +12,6 @@ jest.mock('expo-audio', () => ({
   setIsAudioActiveAsync: jest.fn().mockResolvedValue(),
 }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
-jest.useFakeTimers();
 
 beforeEach(() => jest.clearAllMocks());
 
