@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { renderApp, renderWithProviders } from '@/test/renderApp';
@@ -15,6 +15,13 @@ it('selects the tab that is pressed', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
 
   expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
+});
+
+it("gives the tab bar the role that the platform's screen reader announces", async () => {
+  const { platformStyle } = await renderApp();
+
+  const props = platformStyle === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+  expect(within(screen.UNSAFE_getByProps(props)).getAllByRole('tab')).toHaveLength(3);
 });
 
 it('renders again after a render error when the rider retries', async () => {

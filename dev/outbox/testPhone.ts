@@ -87,6 +87,5 @@ function createTokenStore(storage: Map<string, string>): TokenStore {
   return {
     readToken: (key) => Promise.resolve(storage.get(key) ?? null),
     writeToken: (key, token) => Promise.resolve(void storage.set(key, token)),
-    deleteToken: (key) => Promise.resolve(void storage.delete(key)),
   };
 }

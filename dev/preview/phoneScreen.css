@@ -3,3 +3,8 @@
   outline: none;
   scrollbar-width: none;
 }
+
+/* A phone's multiline input starts at one line, and grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -91,7 +91,6 @@ export function createSimulator(
       tokenStore: {
         readToken: (key) => Promise.resolve(sessionStorage.getItem(key)),
         writeToken: (key, token) => Promise.resolve(sessionStorage.setItem(key, token)),
-        deleteToken: (key) => Promise.resolve(sessionStorage.removeItem(key)),
       },
     },
     rider: createSimulatedRider(location, position, () => state),

@@ -37,5 +37,10 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** Has no line height, which would shift the text of a single-line input on iOS. */
+export const inputFont: TextStyle = { ...regular, fontSize: textVariants.body.fontSize };
+
+export const MAX_FONT_SCALE = 2;
+
 /** Limit on the system text size for controls of a fixed height, such as tabs and chips. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -24,7 +24,12 @@ export function CapsuleTabBar({ tabs }: { tabs: TabItem[] }): ReactNode {
   }));
 
   return (
-    <FloatingSurface role="tablist" radius={TAB_BAR_HEIGHT / 2} style={[styles.bar, { bottom }]}>
+    // React Native gives iOS no trait for the roles `tablist` and `tab`.
+    <FloatingSurface
+      accessibilityRole="tabbar"
+      radius={TAB_BAR_HEIGHT / 2}
+      style={[styles.bar, { bottom }]}
+    >
       <Animated.View style={[styles.indicator, { width: tabWidth }, slideStyle]} />
       {tabs.map((tab) => (
         <TabButton key={tab.label} tab={tab} iconAreaHeight={ICON_AREA_HEIGHT} />

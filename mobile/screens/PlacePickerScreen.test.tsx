@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { getMapProps } from '@/test/FakeMapView';
 import { mockApi } from '@/test/mockApi';
@@ -59,4 +60,12 @@ it('centres a tapped position at the same zoom', async () => {
   act(() => getMapProps().onPress(position));
 
   expect(getMapProps().cameraTarget).toEqual({ center: position, zoom: 14 });
+});
+
+it("limits iOS's back gesture to the edge, so that a pan moves the map", async () => {
+  await movePicker('To');
+
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.fullScreenSwipeEnabled).toBe(
+    false,
+  );
 });

@@ -172,7 +172,7 @@ describe('recent destinations', () => {
     await openPlanner();
     await findRoutes();
     await findCardLabels();
-    screen.unmount();
+    await screen.unmountAsync();
     await openPlanner();
   });
 

@@ -11,7 +11,7 @@ import { createRouteOption, getPositionAt } from '@/test/routeFixtures';
 async function restartApp() {
   // Lets pending writes to the storage finish.
   await act(() => Promise.resolve());
-  screen.unmount();
+  await screen.unmountAsync();
   return renderApp();
 }
 

@@ -1,5 +1,6 @@
 import { convertToPosition, decodePolyline, measureLine, type RouteOption } from '@pedalane/core';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import compact from 'lodash/compact';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +15,7 @@ import {
   createStepMarker,
 } from '@/components/planner/tripMarkers';
 import { createRouteLines } from '@/components/route/routeLines';
-import { StepList } from '@/components/route/StepList';
+import { StepRow } from '@/components/route/StepRow';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { spacing } from '@/constants/layout';
 import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
@@ -78,11 +79,19 @@ export function RouteStepsScreen({ route }: RouteStepsScreenProps): ReactNode {
         }}
       />
       <View style={styles.list}>
-        <StepList
-          steps={option.steps}
-          selectedIndex={selectedIndex}
-          onSelect={selectStep}
-          header={<RouteSummary option={option} destination={destination} laneShare={laneShare} />}
+        <FlashList
+          data={option.steps}
+          renderItem={({ item, index }) => (
+            <StepRow
+              step={item}
+              nextStep={option.steps[index + 1]}
+              isSelected={index === selectedIndex}
+              onPress={() => selectStep(index)}
+            />
+          )}
+          ListHeaderComponent={
+            <RouteSummary option={option} destination={destination} laneShare={laneShare} />
+          }
           contentContainerStyle={{
             padding: spacing.smd,
             paddingBottom: insets.bottom + spacing.smd,

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Conversation } from '@/components/contact/Conversation';
@@ -23,6 +23,12 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>): Reac
   const { record, resource: thread } =
     entries.find(({ resource }) => resource?.id === threadId) ?? {};
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Leaves once the composer has unmounted, or it would ask about a reply to the deleted thread.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   const deleteButton = (
     <FloatingButton
@@ -45,14 +51,14 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>): Reac
 
   return (
     <Page title={thread?.subject ?? t('contact.title')} headerAction={thread && deleteButton}>
-      <Conversation composer={composer}>
+      <Conversation composer={!isDeleted && composer}>
         {thread ? <ThreadMessages thread={thread} /> : <MissingThread query={query} />}
       </Conversation>
       {record && isConfirmingDeletion && (
         <DeleteRecordSheet
           record={record}
           title={record.write.body.subject}
-          onDeleted={() => navigation.goBack()}
+          onDeleted={() => setIsDeleted(true)}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

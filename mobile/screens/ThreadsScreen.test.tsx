@@ -77,7 +77,7 @@ describe('a message that is written offline', () => {
   });
 
   it('survives a restart', async () => {
-    screen.unmount();
+    await screen.unmountAsync();
 
     await openContact(services);
 
@@ -167,6 +167,16 @@ describe('an answered thread', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Thanks')).toBeOnTheScreen();
+  });
+
+  it('closes without a second question when it is deleted with a typed reply', async () => {
+    mockApi.onDelete().timeout();
+    await fillField('Write a reply', 'Thanks');
+
+    await pressButton('Delete conversation');
+    await confirmAction('Yes, delete');
+
+    expect(await screen.findByText('Talk to the team')).toBeOnTheScreen();
   });
 
   it('can be deleted', async () => {

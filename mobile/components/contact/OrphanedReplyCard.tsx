@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { DeleteRecordSheet } from '@/components/outbox/DeleteRecordSheet';
+import { EntryActions } from '@/components/outbox/EntryActions';
 import { EntryNote } from '@/components/outbox/EntryNote';
 import { EntryStatusRow } from '@/components/outbox/EntryStatus';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListSection } from '@/components/ui/ListSection';
 import type { MessageEntry } from '@/lib/hooks/useThreads';
@@ -11,7 +10,6 @@ import { t } from '@/lib/i18n';
 
 /** Keeps the text of a reply to a deleted thread available to copy. */
 export function OrphanedReplyCard({ record, item }: MessageEntry): ReactNode {
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { text } = record.write.body;
 
   return (
@@ -21,20 +19,7 @@ export function OrphanedReplyCard({ record, item }: MessageEntry): ReactNode {
       {item?.refusal && (
         <EntryNote isError title={t('contributions.item.refused')} text={item.refusal.message} />
       )}
-      <ActionButton
-        size="small"
-        variant="dangerSecondary"
-        icon="trash-can-outline"
-        label={t('contributions.item.delete')}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
-      {isConfirmingDeletion && (
-        <DeleteRecordSheet
-          record={record}
-          title={text}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
+      <EntryActions record={record} title={text} />
     </ListSection>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { t } from '@/lib/i18n';
 
@@ -17,10 +16,7 @@ export function DiscardGuard({ hasUnsavedInput, onDiscard }: DiscardGuardProps):
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 
   return (
     blockedAction && (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { textVariants } from '@/constants/typography';
+import { inputFont, MAX_FONT_SCALE } from '@/constants/typography';
 import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
 
 export const FIELD_HEIGHT = 56;
@@ -22,7 +22,7 @@ export function FilledInput({ isInvalid, style, onBlur, ...props }: FilledInputP
     <TextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {
         setIsFocused(false);
@@ -43,9 +43,7 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     borderWidth: FIELD_BORDER_WIDTH,
     borderColor: colors.divider,
     backgroundColor: colors.card,
-    // A line height would shift the text of a single-line input on iOS.
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
+    ...inputFont,
     color: colors.text,
   },
   focused: { borderColor: colors.accent },

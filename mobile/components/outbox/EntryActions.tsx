@@ -12,7 +12,8 @@ interface EntryActionsProps {
   record: OutboxRecord;
   /** Names the record in the question before a deletion. */
   title: string;
-  onEdit: () => void;
+  /** Absent for a record that can only be deleted. */
+  onEdit?: () => void;
 }
 
 export function EntryActions({ record, title, onEdit }: EntryActionsProps): ReactNode {
@@ -21,14 +22,16 @@ export function EntryActions({ record, title, onEdit }: EntryActionsProps): Reac
 
   return (
     <View style={styles.row}>
-      <ActionButton
-        size="small"
-        variant="secondary"
-        icon="pencil-outline"
-        label={t('contributions.item.edit')}
-        onPress={onEdit}
-        style={styles.button}
-      />
+      {onEdit && (
+        <ActionButton
+          size="small"
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('contributions.item.edit')}
+          onPress={onEdit}
+          style={styles.button}
+        />
+      )}
       <ActionButton
         size="small"
         variant="dangerSecondary"

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 import type { FoundRoutes } from '@/lib/hooks/useRouteSearch';
 import { t } from '@/lib/i18n';
 
-import { LaneLegend } from './LaneLegend';
+import { RouteLegend } from './RouteLegend';
 import { RouteCard } from './RouteCard';
 
 /** On a shorter screen, stacked cards would leave too little of the map. */
@@ -22,7 +22,7 @@ interface RouteCardsProps {
 export function RouteCards({ search, onSelect }: RouteCardsProps): ReactNode {
   const { routes, selectedRoute, isReloadingLanes, reloadLanes } = search;
   const isShortScreen = useSafeAreaFrame().height < MIN_STACKED_SCREEN_HEIGHT;
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const isCompact = isShortScreen && !hasLargeText && routes.length > 1;
   useAnnouncement(t('planner.options.title'));
 
@@ -44,7 +44,7 @@ export function RouteCards({ search, onSelect }: RouteCardsProps): ReactNode {
         ))}
       </View>
       {selectedRoute.sections ? (
-        <LaneLegend />
+        <RouteLegend />
       ) : (
         <ActionButton
           label={t('planner.options.retryLaneShare')}

@@ -12,7 +12,7 @@ import { t } from '@/lib/i18n';
 import type { Place } from '@/lib/planner/place';
 import { getSectionLengthM, sumSectionsByKind } from '@/lib/route/laneSections';
 
-import { LegendEntry } from './LaneLegend';
+import { LegendEntry } from './RouteLegend';
 import { RouteWarnings } from './RouteWarnings';
 
 interface RouteSummaryProps {

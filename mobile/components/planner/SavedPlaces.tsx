@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NoSavedPoints } from '@/components/account/NoSavedPoints';
 import { ListSection } from '@/components/ui/ListSection';
 import { ErrorState, LoadingState } from '@/components/ui/RequestStates';
 import { categoryIcons } from '@/constants/icons';
+import { spacing } from '@/constants/layout';
 import { useSavedPoints } from '@/lib/hooks/useSavedPoints';
 import { t } from '@/lib/i18n';
 import { convertPointToPlace } from '@/lib/planner/convertPointToPlace';
@@ -19,19 +21,23 @@ export function SavedPlaces(listProps: PlaceListProps): ReactNode {
 
   if (points.length > 0) {
     return (
-      <ListSection title={t('planner.saved.title')}>
-        {points.map((point) => (
-          <PlaceRow
-            key={point.id}
-            place={convertPointToPlace(point)}
-            icon={categoryIcons[point.category]}
-            {...listProps}
-          />
-        ))}
-      </ListSection>
+      <View style={styles.section}>
+        <ListSection title={t('planner.saved.title')}>
+          {points.map((point) => (
+            <PlaceRow
+              key={point.id}
+              place={convertPointToPlace(point)}
+              icon={categoryIcons[point.category]}
+              {...listProps}
+            />
+          ))}
+        </ListSection>
+      </View>
     );
   }
   if (query.isLoading) return <LoadingState />;
   if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   return <NoSavedPoints />;
 }
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.smd } });

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
-import { textVariants } from '@/constants/typography';
+import { inputFont, MAX_FONT_SCALE } from '@/constants/typography';
 import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
 import { t } from '@/lib/i18n';
 import type { WaypointField } from '@/lib/planner/place';
@@ -36,7 +36,7 @@ export function WaypointInput({
         cursorColor={colors.accent}
         value={text}
         maxLength={SEARCH_QUERY_LENGTH.max}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoFocus
         selectTextOnFocus={text !== '' && text === initialText}
         autoCorrect={false}
@@ -65,9 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     padding: 0,
-    // A line height would shift the text of a single-line input on iOS.
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
+    ...inputFont,
     color: colors.text,
   },
 }));

@@ -33,12 +33,7 @@ export function LaneBar({ sections, travelledM = 0, style }: LaneBarProps): Reac
 
   return (
     <View aria-hidden style={[styles.bar, style]}>
-      <Svg
-        width="100%"
-        height={BAR_HEIGHT}
-        viewBox={`0 0 ${lengthM} 1`}
-        preserveAspectRatio="none"
-      >
+      <Svg width="100%" height={BAR_HEIGHT} viewBox={`0 0 ${lengthM} 1`} preserveAspectRatio="none">
         {drawnSections.map(({ kind, startM, endM }) => (
           <Rect
             key={startM}

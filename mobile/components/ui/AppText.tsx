@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { textVariants, type TextVariant } from '@/constants/typography';
+import { MAX_FONT_SCALE, textVariants, type TextVariant } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
-
-const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { spacing } from '@/constants/layout';
@@ -16,6 +16,7 @@ interface ConfirmSheetProps extends PropsWithChildren {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** True while the confirmed action runs, which can no longer be cancelled. */
   isLoading?: boolean;
   onConfirm: () => void;
   /** Also called for a tap outside the sheet, a drag down and Android's back button. */
@@ -35,6 +36,10 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactNode {
   const styles = useStyles();
+  const onDismiss = isLoading ? undefined : onCancel;
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   const buttons = (
     <>
       <ActionButton
@@ -44,7 +49,13 @@ export function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <ActionButton label={cancelLabel} variant="secondary" size="large" onPress={onCancel} />
+      <ActionButton
+        label={cancelLabel}
+        variant="secondary"
+        size="large"
+        isDisabled={isLoading}
+        onPress={onCancel}
+      />
     </>
   );
 
@@ -54,12 +65,12 @@ export function ConfirmSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={onDismiss}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <Pressable accessible={false} onPress={onCancel} style={styles.scrim} />
-        <Sheet footer={buttons} onDismiss={onCancel}>
+        <Pressable accessible={false} onPress={onDismiss} style={styles.scrim} />
+        <Sheet footer={buttons} onDismiss={onDismiss}>
           <View style={styles.content}>
             <AppText role="heading" variant="title">
               {title}

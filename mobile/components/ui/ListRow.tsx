@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,6 +38,8 @@ export function ListRow({
   onPress,
   style,
 }: ListRowProps): ReactNode {
+  // Two lines of large text hold only a few words.
+  const maxLineCount = useHasLargeText() ? undefined : 2;
   const hasChevron = onPress && trailing === undefined && !isDestructive;
   const content = (
     <>
@@ -46,11 +49,11 @@ export function ListRow({
         leading
       )}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
+          <AppText variant="secondary" color="secondaryText" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}

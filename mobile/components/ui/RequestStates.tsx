@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -12,12 +12,10 @@ import { EmptyState } from './EmptyState';
 export function LoadingState(): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
-      style={styles.spinner}
-    />
+    // ActivityIndicator does not pass `aria-label` to its native view.
+    <View accessible aria-label={t('common.loading')} style={styles.loading}>
+      <ActivityIndicator size="large" color={colors.accent} />
+    </View>
   );
 }
 
@@ -51,4 +49,6 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xl } });
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+});

@@ -62,7 +62,8 @@ export function Sheet({
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const frameHeight = HANDLE_AREA_HEIGHT + footerHeight;
-  const maxHeight = screenHeight - (topClearance ?? insets.top + DEFAULT_TOP_CLEARANCE) - bottomMargin;
+  const maxHeight =
+    screenHeight - (topClearance ?? insets.top + DEFAULT_TOP_CLEARANCE) - bottomMargin;
   const fullHeight = Math.min(frameHeight + contentHeight, maxHeight);
   const collapsedHeight = Math.min(frameHeight + (collapsedContentHeight ?? 0), fullHeight - 1);
   // BottomSheet finds its index by position, so the snap points must be distinct, and their count

@@ -27,7 +27,6 @@ export interface KeepAwakeService {
 export interface TokenStore {
   readToken: (key: string) => Promise<string | null>;
   writeToken: (key: string, token: string) => Promise<void>;
-  deleteToken: (key: string) => Promise<void>;
 }
 
 export interface ConnectivityService {

@@ -1,8 +1,12 @@
 import { t } from '@/lib/i18n';
 
-/** Rounds to whole minutes, and never shows less than one. */
+/** Never returns less than 1. */
+export function roundToMinutes(durationS: number): number {
+  return Math.max(1, Math.round(durationS / 60));
+}
+
 export function formatDurationLabel(durationS: number): string {
-  const totalMinutes = Math.max(1, Math.round(durationS / 60));
+  const totalMinutes = roundToMinutes(durationS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return t('common.duration.minutes', { minutes });

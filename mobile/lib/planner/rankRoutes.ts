@@ -2,6 +2,7 @@ import type { LaneSection, RouteOption } from '@pedalane/core';
 import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
 
+import { roundToMinutes } from '@/lib/format/time';
 import type { LaneSharesByPolyline } from '@/lib/hooks/useLaneShares';
 
 type RouteBadge = 'mostLanes' | 'fastest';
@@ -22,14 +23,14 @@ export function rankRoutes(
   options: RouteOption[],
   laneShares: LaneSharesByPolyline | undefined,
 ): RankedRoute[] {
-  const leastMinutes = Math.min(...options.map(getDurationMinutes));
+  const leastMinutes = Math.min(...options.map(({ durationS }) => roundToMinutes(durationS)));
   const unsortedRoutes = options.map((option): RankedRoute => {
     const laneShare = laneShares?.get(option.polyline);
     return {
       option,
       lanePercent: laneShare && Math.round(laneShare.percent),
       sections: laneShare?.sections,
-      extraMinutes: getDurationMinutes(option) - leastMinutes,
+      extraMinutes: roundToMinutes(option.durationS) - leastMinutes,
       badges: [],
     };
   });
@@ -43,8 +44,4 @@ export function rankRoutes(
     minBy(routes, ({ option }) => option.durationS)?.badges.push('fastest');
   }
   return routes;
-}
-
-function getDurationMinutes({ durationS }: RouteOption): number {
-  return Math.max(1, Math.round(durationS / 60));
 }

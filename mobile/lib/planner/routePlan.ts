@@ -12,8 +12,7 @@ export type RoutePlanAction =
   | { type: 'waypointChosen'; field: WaypointField; waypoint: Waypoint }
   | { type: 'waypointsSwapped' }
   | { type: 'searchStarted'; searchId: string }
-  | { type: 'routeSelected'; polyline: string }
-  | { type: 'planCleared' };
+  | { type: 'routeSelected'; polyline: string };
 
 export const initialRoutePlan: RoutePlan = {
   origin: 'currentLocation',
@@ -33,7 +32,5 @@ export function updateRoutePlan(plan: RoutePlan, action: RoutePlanAction): Route
       return { ...plan, searchId: action.searchId, selectedPolyline: null };
     case 'routeSelected':
       return { ...plan, selectedPolyline: action.polyline };
-    case 'planCleared':
-      return initialRoutePlan;
   }
 }

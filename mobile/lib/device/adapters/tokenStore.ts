@@ -8,5 +8,4 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 export const deviceTokenStore: TokenStore = {
   readToken: (key) => SecureStore.getItemAsync(key, options),
   writeToken: (key, token) => SecureStore.setItemAsync(key, token, options),
-  deleteToken: (key) => SecureStore.deleteItemAsync(key, options),
 };

@@ -10,7 +10,7 @@ import { SECTION_KINDS } from '@/lib/route/laneSections';
 
 const SWATCH_SIZE = 8;
 
-export function LaneLegend(): ReactNode {
+export function RouteLegend(): ReactNode {
   return (
     <View style={styles.legend}>
       {SECTION_KINDS.map((kind) => (

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+}
