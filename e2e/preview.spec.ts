@@ -1,4 +1,5 @@
 import { expect, getSignInCode, test } from './fixtures';
+import { openPlanner } from './harness/planner';
 import { startSampleRide } from './harness/ride';
 import { getServerUrls } from './harness/serverUrls';
 
@@ -49,4 +50,20 @@ test('the controls show the last sign-in code', async ({ page, request }) => {
   await request.post(`${getServerUrls().apiUrl}/auth/codes`, { data: { email } });
 
   await expect(page.getByText(`${await getSignInCode(email)} for ${email}`)).toBeVisible();
+});
+
+test('a sheet keeps its position when the browser scrolls to one of its buttons', async ({
+  page,
+}) => {
+  await openPlanner(getApp(page));
+  const button = getApp(page).getByRole('button', { name: 'Find routes' });
+  await expect(button).toBeInViewport({ ratio: 1 });
+
+  const offset = await button.evaluate((element) => {
+    const { top } = element.getBoundingClientRect();
+    element.scrollIntoView({ block: 'start' });
+    return element.getBoundingClientRect().top - top;
+  });
+
+  expect(offset).toBe(0);
 });

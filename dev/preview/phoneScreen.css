@@ -8,3 +8,13 @@
 textarea {
   field-sizing: content;
 }
+
+/* To reveal a control, a browser scrolls even a clipped view, which lifts a sheet off its position. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -48,6 +48,12 @@ export const MAP_STYLE: StyleSpecification = {
     createLineLayer('path', 'road', [0.2, 1, 6]),
     createLineLayer('street', 'road', [0.3, 3.6, 32]),
     createLineLayer('mainRoad', 'road', [1.1, 7, 48]),
+    createLabelLayer('street', 'line', 14),
+    createLabelLayer('mainRoad', 'line', 13),
+    createLabelLayer('waterway', 'line', 13),
+    createLabelLayer('parkName', 'point', 14.5),
+    { ...createLabelLayer('districtName', 'point', 10.5), maxzoom: 14 },
+    { ...createLabelLayer('townName', 'point', 0), maxzoom: 10.5 },
     {
       id: LINES_ID,
       type: 'line',
@@ -55,12 +61,6 @@ export const MAP_STYLE: StyleSpecification = {
       layout: { ...ROUND_LINE, 'line-sort-key': ['get', 'zIndex'] },
       paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] },
     },
-    createLabelLayer('street', 'line', 14),
-    createLabelLayer('mainRoad', 'line', 13),
-    createLabelLayer('waterway', 'line', 13),
-    createLabelLayer('parkName', 'point', 14.5),
-    { ...createLabelLayer('districtName', 'point', 10.5), maxzoom: 14 },
-    { ...createLabelLayer('townName', 'point', 0), maxzoom: 10.5 },
   ],
 };
 
