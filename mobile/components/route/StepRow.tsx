@@ -9,6 +9,7 @@ import { spacing } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { formatDistanceLabel } from '@/lib/format/distance';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
+import { t } from '@/lib/i18n';
 
 import { maneuverIcons } from './maneuverIcons';
 
@@ -29,12 +30,16 @@ export function StepRow({ step, nextStep, isSelected = false, onPress }: StepRow
   const content = (
     <>
       <IconDisc icon={maneuverIcons[step.maneuverType]} />
-      <AppText style={styles.instruction}>{step.text}</AppText>
-      {nextStep && (
-        <AppText variant="secondary" color="secondaryText">
-          {formatDistanceLabel(nextStep.startDistanceM - step.startDistanceM, units)}
-        </AppText>
-      )}
+      <View style={styles.texts}>
+        <AppText>{step.text}</AppText>
+        {nextStep && (
+          <AppText variant="secondary" color="secondaryText">
+            {t('planner.steps.length', {
+              distance: formatDistanceLabel(nextStep.startDistanceM - step.startDistanceM, units),
+            })}
+          </AppText>
+        )}
+      </View>
     </>
   );
 
@@ -59,5 +64,5 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     borderRadius: radii.lg,
   },
   selected: { backgroundColor: colors.accentTint },
-  instruction: { flex: 1 },
+  texts: { flex: 1 },
 }));

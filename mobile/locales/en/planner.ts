@@ -82,6 +82,7 @@ export const planner = {
   },
   steps: {
     title: 'To {{destination}}',
+    length: 'Then continue for {{distance}}',
     kindTotal: '{{kind}} {{distance}}',
     showRoute: 'Show the whole route',
   },
