@@ -1,6 +1,6 @@
-import { expect, NEARBY_POINTS, test } from './fixtures';
+import { expect, NEARBY_POINTS, test, SAMPLE_TRIP } from './fixtures';
 import { getMarker } from './harness/map';
-import { getField, openPlanner } from './harness/planner';
+import { getField, openPlanner, choosePlace, findRoutes } from './harness/planner';
 import {
   getTextField,
   getVisibleText,
@@ -67,6 +67,32 @@ test('deletes the account after a confirmation', async ({ page, phone, createAcc
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect((await account.api.get('/me', { failOnStatusCode: false })).status()).toBe(401);
+});
+
+test('completes an account deletion whose response was lost', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await storeSession(page, await createAccount());
+  await phone.launchApp();
+  await openPlanner(page);
+  await choosePlace(page, 'To', SAMPLE_TRIP.destination.name);
+  await findRoutes(page);
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await openProfileRow(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await getVisibleText(page, 'No connection').waitFor();
+
+  await phone.launchApp();
+
+  await openPlanner(page);
+  await getVisibleText(page, 'Ride more on bike lanes').waitFor();
+  await expect(page.getByRole('heading', { name: 'Recent' })).toBeHidden();
 });
 
 test('opens sign-in when the server no longer accepts the token', async ({

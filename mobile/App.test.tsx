@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { renderApp, renderWithProviders } from '@/test/renderApp';
+import { pressButton, selectTab } from '@/test/userActions';
 
 it('opens on the Map tab', async () => {
   await renderApp();
@@ -12,7 +13,7 @@ it('opens on the Map tab', async () => {
 it('selects the tab that is pressed', async () => {
   await renderApp();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await selectTab('Profile');
 
   expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
 });
@@ -32,7 +33,7 @@ it('renders again after a render error when the rider retries', async () => {
   await renderWithProviders(<FailingContent />);
   FailingContent.mockImplementation(() => <AppText>Recovered</AppText>);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
 });

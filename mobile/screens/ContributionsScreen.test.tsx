@@ -1,17 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  fillField,
-  getRequestBodies,
-  openProfile,
-  serveAccountLists,
-} from '@/test/accountActions';
+import { getRequestBodies, openProfile, serveAccountLists } from '@/test/accountActions';
 import { createReport, createSubmission, DRAFT } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { createSignedInServices } from '@/test/session';
+import { chooseOption, fillField, pressButton } from '@/test/userActions';
 
 const EMPTY_MESSAGE = 'No contributions yet. Long-press the map to add a point.';
 const decidedRefusal = { code: 'already_decided', message: 'Already approved.' };

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseOption, fillField } from '@/test/accountActions';
 import { createMessage, createThread } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
 import { openModeratorProfile } from '@/test/moderation';
-import { pressButton } from '@/test/plannerActions';
+import { chooseOption, fillField, pressButton } from '@/test/userActions';
 
 const thread = { ...createThread({ subject: 'Missing lane' }), authorName: null };
 const answer = createMessage({ from: 'team', text: 'It is on the map now.' });
@@ -74,7 +73,7 @@ it('repeats a failed answer with the same idempotency key', async () => {
   await pressButton('Send');
 
   await screen.findByText('Answered');
-  const keys = mockApi.history.post.map(({ headers }) => headers['Idempotency-Key']);
+  const keys = mockApi.history.post.map(({ headers }) => headers['idempotency-key']);
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 

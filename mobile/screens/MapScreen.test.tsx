@@ -6,7 +6,6 @@ import { createFakeServices } from '@/test/fakeServices';
 import {
   getMarkerLabels,
   openMapTab,
-  pressMarker,
   RIDER_POSITION,
   serveMapData,
   settleCamera,
@@ -14,6 +13,7 @@ import {
 import { mockApi } from '@/test/mockApi';
 import { createPoint } from '@/test/pointFixture';
 import { renderApp } from '@/test/renderApp';
+import { pressButton, selectTab } from '@/test/userActions';
 
 const EMPTY_AREA_TITLE = 'No places here yet';
 const RACK_LABEL = 'Library rack, Bike rack';
@@ -82,7 +82,7 @@ describe('acceptance check 2: only the rack chip is on', () => {
   });
 
   it('opens a sheet with the name and the distance', async () => {
-    await pressMarker(RACK_LABEL);
+    await pressButton(RACK_LABEL);
 
     expect(await screen.findByRole('heading', { name: 'Library rack' })).toBeOnTheScreen();
     expect(screen.getByText('Bike rack · 120 m away')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ describe('camera', () => {
     const { location } = await openMapTab();
     act(() => location.emitFix(offsetNorth(900)));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Locate me' }));
+    await pressButton('Locate me');
 
     expect(getMapProps().cameraTarget.center).toEqual(offsetNorth(900));
   });
@@ -132,17 +132,17 @@ describe('location denied', () => {
   it('links to the system settings', async () => {
     const { location } = await launchWithLocationDenied();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(location.openSettings).toHaveBeenCalled();
   });
 
   it('shows the dismissed explanation again when "Locate me" is pressed', async () => {
     await launchWithLocationDenied();
-    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
     expect(screen.queryByText('Location is not allowed')).toBeNull();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Locate me' }));
+    await pressButton('Locate me');
 
     expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
   });
@@ -153,7 +153,7 @@ describe('markers', () => {
     await openMapTab();
     settleCamera({ zoom: 11 });
 
-    await pressMarker('2 places, zoom in');
+    await pressButton('2 places, zoom in');
     settleCamera();
 
     await waitFor(() => expect(getMarkerLabels()).toEqual([RACK_LABEL, 'Fix It, Repair']));
@@ -163,8 +163,8 @@ describe('markers', () => {
     serveMapData([workshop, { ...workshop, id: rack.id, category: 'store' }]);
     await openMapTab();
 
-    await pressMarker('2 places at one spot');
-    fireEvent.press(screen.getByRole('button', { name }));
+    await pressButton('2 places at one spot');
+    await pressButton(name);
 
     expect(await screen.findByText(`${name} · 200 m away`)).toBeOnTheScreen();
   });
@@ -193,10 +193,10 @@ describe('markers', () => {
   it('loads the points again when the rider returns to the tab', async () => {
     await openMapTab();
     await screen.findByLabelText(RACK_LABEL);
-    fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+    await selectTab('Profile');
     serveMapData([workshop]);
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+    await selectTab('Map');
 
     await waitFor(() => expect(getMarkerLabels()).toEqual(['Fix It, Repair']));
   });
@@ -284,7 +284,7 @@ describe('offline after a restart', () => {
   });
 
   it('opens the sheet of a cached point', async () => {
-    await pressMarker(RACK_LABEL);
+    await pressButton(RACK_LABEL);
 
     expect(await screen.findByRole('heading', { name: 'Library rack' })).toBeOnTheScreen();
   });

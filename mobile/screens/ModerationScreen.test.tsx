@@ -10,10 +10,10 @@ import {
   openQueue,
   serveQueue,
 } from '@/test/moderation';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { renderApp } from '@/test/renderApp';
 import { createSignedInServices } from '@/test/session';
+import { pressButton, selectTab } from '@/test/userActions';
 
 const firstItem = createSubmissionItem({ draft: { ...DRAFT, name: 'First' } });
 const secondItem = createSubmissionItem({ draft: { ...DRAFT, name: 'Second' } });
@@ -40,7 +40,7 @@ describe('Profile', () => {
   it('hides moderation from an ordinary user', async () => {
     await renderApp(await createSignedInServices());
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await selectTab('Profile');
 
     await screen.findByText('My Contributions');
     expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();

@@ -3,8 +3,9 @@ import { ScreenStackItem } from 'react-native-screens';
 
 import { getMapProps } from '@/test/FakeMapView';
 import { mockApi } from '@/test/mockApi';
-import { openField, openPlanner, pressButton } from '@/test/plannerActions';
+import { openField, openPlanner } from '@/test/plannerActions';
 import { getPositionAt } from '@/test/routeFixtures';
+import { pressButton } from '@/test/userActions';
 
 const center = getPositionAt([500, 500]);
 

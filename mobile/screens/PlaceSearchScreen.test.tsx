@@ -11,10 +11,10 @@ import {
   findRoutes,
   openField,
   openPlanner,
-  pressButton,
   typeQuery,
 } from '@/test/plannerActions';
 import { getPositionAt, mockRouteApi, routeDestination, routeOrigin } from '@/test/routeFixtures';
+import { pressButton } from '@/test/userActions';
 
 const harbour = createSearchResult({ ...getPositionAt([0, 2000]), label: 'Harbour' });
 const hartStreet = createSearchResult({ ...getPositionAt([350, 0]), label: 'Hart Street' });

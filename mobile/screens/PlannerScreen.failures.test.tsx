@@ -7,9 +7,9 @@ import {
   findRoutes,
   openField,
   openPlanner,
-  pressButton,
 } from '@/test/plannerActions';
 import { mockRouteApi, routeDestination, routeOrigin } from '@/test/routeFixtures';
+import { pressButton } from '@/test/userActions';
 
 const NO_ROUTE = 'No bicycle route found between these places.';
 

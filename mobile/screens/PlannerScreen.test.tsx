@@ -1,5 +1,5 @@
 import { convertToPosition, decodePolyline } from '@pedalane/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { lightColors } from '@/constants/colors';
@@ -12,7 +12,6 @@ import {
   findCardLabels,
   findRoutes,
   openPlanner,
-  pressButton,
 } from '@/test/plannerActions';
 import {
   balancedOption,
@@ -23,6 +22,7 @@ import {
   routeDestination,
   routeOrigin,
 } from '@/test/routeFixtures';
+import { chooseOption, pressButton } from '@/test/userActions';
 
 const otherPlace = { ...getPositionAt([2000, 0]), label: 'Old Bridge' };
 
@@ -90,7 +90,7 @@ describe('selection', () => {
   it('colours the route of the pressed card by lane kind', async () => {
     await showRoutes();
 
-    fireEvent.press(screen.getByRole('radio', { name: /50%/ }));
+    await chooseOption(/50%/);
 
     const { lane, noLane } = lightColors.lane;
     const selectedLines = getMapProps().lines.filter(({ width }) => width === 6);
@@ -100,7 +100,7 @@ describe('selection', () => {
   it('fits the route of the pressed card', async () => {
     await showRoutes();
 
-    fireEvent.press(screen.getByRole('radio', { name: /50%/ }));
+    await chooseOption(/50%/);
 
     expect(getMapProps().cameraTarget).toEqual({
       fitPositions: expect.arrayContaining(getPositions(balancedOption)),
@@ -127,7 +127,7 @@ describe('selection', () => {
 
   it('starts Ride view on the selected route', async () => {
     await showRoutes();
-    fireEvent.press(screen.getByRole('radio', { name: /50%/ }));
+    await chooseOption(/50%/);
 
     await pressButton('Start');
 

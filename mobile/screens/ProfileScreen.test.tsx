@@ -5,10 +5,7 @@ import { outboxEntry } from '@/lib/outbox/outboxStore';
 import { recentDestinationsEntry } from '@/lib/planner/recentDestinations';
 import { CREDENTIALS_KEY } from '@/lib/session/credentials';
 import {
-  chooseOption,
   completeSignIn,
-  confirmAction,
-  fillField,
   getRequestBodies,
   openProfile,
   serveAccountLists,
@@ -16,14 +13,15 @@ import {
 } from '@/test/accountActions';
 import { createSubmission, DRAFT } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
-import { findRoutes, openPlanner, pressButton } from '@/test/plannerActions';
+import { findRoutes, openPlanner } from '@/test/plannerActions';
 import { renderApp } from '@/test/renderApp';
 import { mockRouteApi, mostLanesOption } from '@/test/routeFixtures';
 import { createSignedInServices, SESSION_TOKEN } from '@/test/session';
+import { chooseOption, fillField, pressButton } from '@/test/userActions';
 
 async function confirmSignOut() {
   await pressButton('Sign out');
-  await confirmAction('Yes, sign out');
+  await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
 }
 

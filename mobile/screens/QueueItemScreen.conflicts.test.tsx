@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { completeSignIn, fillField, serveSignIn } from '@/test/accountActions';
+import { completeSignIn, serveSignIn } from '@/test/accountActions';
 import { DRAFT } from '@/test/accountFixtures';
 import { mockApi } from '@/test/mockApi';
 import {
@@ -11,8 +11,8 @@ import {
   serveDecision,
   serveQueue,
 } from '@/test/moderation';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
+import { fillField, pressButton } from '@/test/userActions';
 
 const item = createSubmissionItem();
 const editedItem = { ...item, version: 2, draft: { ...DRAFT, name: 'Cheap Tyres' } };

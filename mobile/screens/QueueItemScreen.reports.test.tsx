@@ -1,11 +1,10 @@
 import { offsetPosition } from '@pedalane/core';
 import { screen } from '@testing-library/react-native';
 
-import { fillField } from '@/test/accountActions';
 import { serveMapData } from '@/test/mapTab';
 import { createReportItem, openQueueItem, serveDecision } from '@/test/moderation';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
+import { fillField, pressButton } from '@/test/userActions';
 
 it('resolves a report with the edited fields of its point', async () => {
   const item = createReportItem({ reason: 'wrongInfo' });

@@ -1,12 +1,11 @@
 import { offsetPosition } from '@pedalane/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseOption, fillField } from '@/test/accountActions';
 import { DRAFT } from '@/test/accountFixtures';
 import { getMarkerLabels, serveMapData } from '@/test/mapTab';
 import { createSubmissionItem, openQueueItem, serveDecision } from '@/test/moderation';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
+import { chooseOption, fillField, pressButton, selectTab } from '@/test/userActions';
 
 const existingPoint = createPoint({
   ...offsetPosition(DRAFT, { eastM: 4 }),
@@ -33,20 +32,26 @@ it('shows the contact and message of a business request', async () => {
 });
 
 describe('approving', () => {
-  it('takes the submission out of the queue and puts its point on the map', async () => {
-    const point = createPoint(DRAFT);
-    const onDecision = serveDecision(item, 'approve', { status: 'approved' });
-    onDecision.mockImplementation(() => serveMapData([point]));
-    serveMapData([]);
+  it('takes the submission out of the queue', async () => {
+    serveDecision(item, 'approve', { status: 'approved' });
     await openQueueItem(item);
 
     await pressButton('Approve');
 
     expect(await screen.findByText('Approved')).toBeOnTheScreen();
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
-    expect(onDecision.mock.calls).toEqual([[{ expectedVersion: 1 }]]);
+  });
+
+  it('puts the point on the map', async () => {
+    serveDecision(item, 'approve').mockImplementation(() => serveMapData([createPoint(DRAFT)]));
+    serveMapData([]);
+    await openQueueItem(item);
+    await pressButton('Approve');
+    await screen.findByText('Approved');
+
     await pressButton('Back');
-    fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+    await selectTab('Map');
+
     await waitFor(() => expect(getMarkerLabels()).toEqual(['Spoke & Chain, Repair']));
   });
 
@@ -68,7 +73,7 @@ describe('approving', () => {
     await pressButton('Correct before approving');
 
     await fillField('Name', 'The Spoke ');
-    fireEvent(screen.getByLabelText('Verified badge'), 'valueChange', true);
+    await fireEventAsync(screen.getByLabelText('Verified badge'), 'valueChange', true);
     await pressButton('Save and approve');
 
     await screen.findByText('“The Spoke” is on the map.');
@@ -77,6 +82,14 @@ describe('approving', () => {
       draft: { ...DRAFT, name: 'The Spoke' },
       verified: true,
     });
+  });
+
+  it('labels the verified switch with the prop that its native view reads', async () => {
+    await openQueueItem(item);
+
+    await pressButton('Correct before approving');
+
+    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Verified badge');
   });
 
   it('stays on the item without a connection', async () => {

@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  fillField,
-  getRequestBodies,
-  serveAccountLists,
-  serveCreation,
-} from '@/test/accountActions';
+import { getRequestBodies, serveAccountLists, serveCreation } from '@/test/accountActions';
 import { createReport } from '@/test/accountFixtures';
-import { openMapTab, pressMarker, serveMapData } from '@/test/mapTab';
-import { pressButton } from '@/test/plannerActions';
+import { openMapTab, serveMapData } from '@/test/mapTab';
 import { createPoint } from '@/test/pointFixture';
 import { createSignedInServices } from '@/test/session';
+import { chooseOption, fillField, pressButton } from '@/test/userActions';
 
 const point = createPoint();
 
@@ -19,7 +13,7 @@ beforeEach(async () => {
   serveMapData([point]);
   serveCreation('/reports', serveAccountLists().reports, createReport);
   await openMapTab(await createSignedInServices());
-  await pressMarker(/Library rack/);
+  await pressButton(/Library rack/);
   await pressButton('Report a problem');
 });
 

@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { renderApp } from '@/test/renderApp';
 import { openRide } from '@/test/rideActions';
 import { createRouteOption, getPositionAt } from '@/test/routeFixtures';
+import { pressButton } from '@/test/userActions';
 
 async function restartApp() {
   // Lets pending writes to the storage finish.

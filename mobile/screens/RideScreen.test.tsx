@@ -6,10 +6,10 @@ import { getLocales } from 'expo-localization';
 import { lightColors } from '@/constants/colors';
 import { getMapProps } from '@/test/FakeMapView';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
 import { openRide } from '@/test/rideActions';
 import { createRouteOption, mockRouteApi } from '@/test/routeFixtures';
 import { doubleTurnOption } from '@/test/testRide';
+import { pressButton } from '@/test/userActions';
 
 afterEach(() => getLocales.mockReturnValue([{ measurementSystem: 'metric' }]));
 

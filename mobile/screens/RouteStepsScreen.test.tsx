@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { getMapProps } from '@/test/FakeMapView';
 import { mockApi } from '@/test/mockApi';
-import { findRoutes, openPlanner, pressButton } from '@/test/plannerActions';
+import { findRoutes, openPlanner } from '@/test/plannerActions';
 import { mockRouteApi, mostLanesOption } from '@/test/routeFixtures';
+import { pressButton } from '@/test/userActions';
 
 beforeEach(async () => {
   mockRouteApi();
@@ -15,7 +16,7 @@ beforeEach(async () => {
 
 it('lists a step with the distance to the next one', async () => {
   expect(await screen.findByRole('button', { name: 'Turn left onto Street 1' })).toHaveTextContent(
-    /3\.0 km/,
+    /Then continue for 3\.0 km/,
   );
 });
 

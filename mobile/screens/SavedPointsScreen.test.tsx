@@ -3,11 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { savedPointsEntry } from '@/lib/session/savedPointsEntry';
 import { completeSignIn, openProfile, serveAccountLists, serveSignIn } from '@/test/accountActions';
-import { openMapTab, pressMarker, serveMapData } from '@/test/mapTab';
+import { openMapTab, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
-import { openField, openPlanner, pressButton } from '@/test/plannerActions';
+import { openField, openPlanner } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { createSignedInServices } from '@/test/session';
+import { pressButton } from '@/test/userActions';
 
 const point = createPoint();
 const pointPath = `/me/saved-points/${point.id}`;
@@ -25,7 +26,7 @@ it('saves the point of the sheet once a guest has signed in', async () => {
   serveSignIn();
   mockApi.onPut(pointPath).reply(204);
   await openMapTab();
-  await pressMarker(/Library rack/);
+  await pressButton(/Library rack/);
 
   await pressButton('Save');
   await completeSignIn();
@@ -35,7 +36,7 @@ it('saves the point of the sheet once a guest has signed in', async () => {
 
 it('shows a point as saved while offline', async () => {
   const { connectivity } = await openMapTab(await createSignedInServices());
-  await pressMarker(/Library rack/);
+  await pressButton(/Library rack/);
   act(() => connectivity.setOnline(false));
 
   await pressButton('Save');

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import {
   completeSignIn,
-  fillField,
   getRequestBodies,
   openProfile,
   requestCode,
   serveSignIn,
 } from '@/test/accountActions';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
+import { fillField, pressButton } from '@/test/userActions';
 
 beforeEach(async () => {
   serveSignIn({ units: 'mi' });

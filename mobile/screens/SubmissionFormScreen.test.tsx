@@ -4,9 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { outboxEntry } from '@/lib/outbox/outboxStore';
 import {
-  chooseOption,
   completeSignIn,
-  fillField,
   getRequestBodies,
   openAddPoint,
   openProfile,
@@ -18,9 +16,9 @@ import { createSubmission } from '@/test/accountFixtures';
 import { getMapProps } from '@/test/FakeMapView';
 import { openMapTab, RIDER_POSITION, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { createSignedInServices, createUser } from '@/test/session';
+import { chooseOption, fillField, pressButton } from '@/test/userActions';
 
 const nearbyPosition = offsetPosition(RIDER_POSITION, { eastM: 20 });
 const duplicateRefusal = {

@@ -3,8 +3,6 @@ import { AppState } from 'react-native';
 
 import {
   completeSignIn,
-  confirmAction,
-  fillField,
   getRequestBodies,
   openProfile,
   serveAccountLists,
@@ -14,7 +12,7 @@ import {
 import { createMessage, createThread } from '@/test/accountFixtures';
 import { createFakeServices } from '@/test/fakeServices';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
+import { fillField, pressButton } from '@/test/userActions';
 
 const MESSAGE = { subject: 'River path', text: 'The river path is not on the map.' };
 const rateLimitResponse = {
@@ -43,7 +41,7 @@ async function sendMessage({ subject, text } = MESSAGE) {
   await pressButton('New message');
   await fillField('Subject', subject);
   await fillField('Message', text);
-  await confirmAction('Send');
+  await pressButton('Send');
 }
 
 it('refuses a message of fewer than 10 characters', async () => {
@@ -145,7 +143,7 @@ describe('an answered thread', () => {
 
   async function sendReply() {
     await fillField('Write a reply', 'Thanks');
-    await confirmAction('Send');
+    await pressButton('Send');
   }
 
   it('takes a reply', async () => {
@@ -174,7 +172,7 @@ describe('an answered thread', () => {
     await fillField('Write a reply', 'Thanks');
 
     await pressButton('Delete conversation');
-    await confirmAction('Yes, delete');
+    await pressButton('Yes, delete');
 
     expect(await screen.findByText('Talk to the team')).toBeOnTheScreen();
   });
@@ -186,7 +184,7 @@ describe('an answered thread', () => {
     });
 
     await pressButton('Delete conversation');
-    await confirmAction('Yes, delete');
+    await pressButton('Yes, delete');
 
     expect(await screen.findByText('Talk to the team')).toBeOnTheScreen();
     await waitFor(() => expect(threads).toEqual([]));

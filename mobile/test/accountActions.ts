@@ -1,13 +1,13 @@
 import type { Point, Report, Submission, Thread, User } from '@pedalane/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getMapProps } from './FakeMapView';
 import type { FakeServices } from './fakeServices';
 import { openMapTab, RIDER_POSITION } from './mapTab';
 import { mockApi } from './mockApi';
-import { pressButton } from './plannerActions';
 import { renderApp } from './renderApp';
 import { createUser } from './session';
+import { fillField, pressButton, selectTab } from './userActions';
 
 interface AccountLists {
   submissions: Submission[];
@@ -52,29 +52,9 @@ export function getRequestBodies(method: 'post' | 'patch', path: string): unknow
     .map(({ data }) => JSON.parse(data as string) as unknown);
 }
 
-/** Also flushes Formik's asynchronous validation. */
-export async function fillField(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(() => Promise.resolve(fireEvent.changeText(field, text)));
-}
-
-async function pressAndFlush(role: 'button' | 'radio', name: string): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(() => Promise.resolve(fireEvent.press(control)));
-}
-
-export function chooseOption(name: string): Promise<void> {
-  return pressAndFlush('radio', name);
-}
-
-/** Presses a button whose handler updates state after an `await`. */
-export function confirmAction(name: string): Promise<void> {
-  return pressAndFlush('button', name);
-}
-
 export async function openProfile(services?: FakeServices): Promise<FakeServices> {
   const usedServices = await renderApp(services);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await selectTab('Profile');
   await screen.findByRole('heading', { name: 'Profile' });
   return usedServices;
 }

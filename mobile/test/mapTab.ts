@@ -5,7 +5,7 @@ import {
   type Point,
   type Position,
 } from '@pedalane/core';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { computeScreenBox, type MapCamera } from '@/lib/map/mapArea';
 import { matchesCategories } from '@/lib/map/pointCache';
@@ -50,10 +50,6 @@ export function settleCamera(change: Partial<MapCamera> = {}): void {
   const camera = { ...(cameraTarget as MapCamera), ...change };
   const box = computeScreenBox(camera, { width: 390, height: 660 });
   act(() => onViewportChange?.({ ...camera, box }));
-}
-
-export async function pressMarker(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 /** Returns the labels of all markers but the rider's. */

@@ -1,12 +1,12 @@
 import type { QueueItem, ReportQueueItem, SubmissionQueueItem } from '@pedalane/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createReport, createSubmission } from './accountFixtures';
 import type { FakeServices } from './fakeServices';
 import { openMapTab } from './mapTab';
 import { mockApi } from './mockApi';
-import { pressButton } from './plannerActions';
 import { createSignedInServices } from './session';
+import { pressButton, selectTab } from './userActions';
 
 const queueFields = { authorName: 'Kim Lee', nearbyPoints: [] };
 
@@ -47,7 +47,7 @@ export function serveDecision(
 
 export async function openModeratorProfile(): Promise<FakeServices> {
   const services = await openMapTab(await createSignedInServices({ isModerator: true }));
-  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await selectTab('Profile');
   return services;
 }
 

@@ -1,5 +1,5 @@
 import type { GeocodeResult } from '@pedalane/core';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '@/lib/device/location';
 import type { Place } from '@/lib/planner/place';
@@ -8,6 +8,7 @@ import { createFakeServices, type FakeServices } from './fakeServices';
 import { mockApi } from './mockApi';
 import { renderApp } from './renderApp';
 import { routeDestination, routeOrigin } from './routeFixtures';
+import { pressButton, selectTab } from './userActions';
 
 type FieldLabel = 'From' | 'To';
 
@@ -26,13 +27,9 @@ export async function openPlanner({
   services.location.setAccess(access);
   if (hasFix) services.location.emitFix({ lat: routeOrigin.lat, lng: routeOrigin.lng });
   await renderApp(services);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Route planner' }));
+  await selectTab('Route planner');
   await screen.findByRole('button', { name: 'Find routes' });
   return services;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export function createSearchResult(place: Place): GeocodeResult {

@@ -4,9 +4,10 @@ import { act, screen } from '@testing-library/react-native';
 import type { LocationAccess } from '@/lib/device/location';
 
 import type { FakeServices } from './fakeServices';
-import { choosePlace, findRoutes, openPlanner, pressButton } from './plannerActions';
+import { choosePlace, findRoutes, openPlanner } from './plannerActions';
 import { mockRouteApi, mostLanesOption, routeOrigin } from './routeFixtures';
 import { TestRider } from './testRide';
+import { pressButton } from './userActions';
 
 interface OpenRide extends FakeServices {
   /** Reports the fixes of `move`, and renders their result. */

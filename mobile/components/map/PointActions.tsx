@@ -10,8 +10,8 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { describeRequestError } from '@/lib/api/requestError';
-import { usePlanRouteTo } from '@/lib/hooks/usePlanRouteTo';
 import { useSaveToggle } from '@/lib/hooks/useSaveToggle';
+import { useChooseWaypoint } from '@/lib/hooks/useWaypoints';
 import { t } from '@/lib/i18n';
 import { convertPointToPlace } from '@/lib/planner/convertPointToPlace';
 
@@ -20,7 +20,7 @@ const SAVE_BUTTON_WIDTH = 54;
 export function PointActions({ point }: { point: Point }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
-  const planRouteTo = usePlanRouteTo();
+  const chooseDestination = useChooseWaypoint('destination');
   const { isSaved, toggleSaved, error } = useSaveToggle(point);
 
   return (
@@ -30,7 +30,7 @@ export function PointActions({ point }: { point: Point }): ReactNode {
         <ActionButton
           icon="directions"
           label={t('map.sheet.routeHere')}
-          onPress={() => planRouteTo(convertPointToPlace(point))}
+          onPress={() => chooseDestination(convertPointToPlace(point))}
           style={styles.mainButton}
         />
         <PressTarget

@@ -1,12 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { lightColors } from '@/constants/colors';
 import { formatClockTime } from '@/lib/format/time';
 import { getMapProps } from '@/test/FakeMapView';
-import { getMarkerLabels, openMapTab, pressMarker, serveMapData } from '@/test/mapTab';
+import { getMarkerLabels, openMapTab, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
 import { createPoint } from '@/test/pointFixture';
+import { pressButton } from '@/test/userActions';
 
 const MINUTE_MS = 60_000;
 const greyText = { color: lightColors.secondaryText };
@@ -21,7 +22,7 @@ function createStation({ ageMs = 0, ...counts } = {}) {
 async function openSheet(point) {
   serveMapData([point]);
   await openMapTab();
-  await pressMarker(new RegExp(point.name || point.address));
+  await pressButton(new RegExp(point.name || point.address));
   await screen.findByRole('button', { name: 'Route here' });
 }
 
@@ -47,7 +48,7 @@ it('shows a point that was retired after the map loaded as no longer listed', as
   mockApi.onGet(`/points/${point.id}`).reply(200, { ...point, status: 'retired' });
   await openMapTab();
 
-  await pressMarker(/Library rack/);
+  await pressButton(/Library rack/);
 
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
   expect(getMarkerLabels()).toEqual([]);
@@ -75,7 +76,7 @@ it('closes on the back button, and shows the tab bar again', async () => {
 it('opens the planner with the point as its destination', async () => {
   await openSheet(createPoint({ name: 'Library rack' }));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Route here' }));
+  await pressButton('Route here');
 
   expect(await screen.findByRole('tab', { name: 'Route planner' })).toBeSelected();
 });

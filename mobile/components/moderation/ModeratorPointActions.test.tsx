@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField } from '@/test/accountActions';
-import { getMarkerLabels, openMapTab, pressMarker, serveMapData } from '@/test/mapTab';
+import { getMarkerLabels, openMapTab, serveMapData } from '@/test/mapTab';
 import { mockApi } from '@/test/mockApi';
-import { pressButton } from '@/test/plannerActions';
 import { createPoint } from '@/test/pointFixture';
 import { createSignedInServices } from '@/test/session';
+import { fillField, pressButton } from '@/test/userActions';
 
 async function openSheet(point, { isModerator = true } = {}) {
   serveMapData([point]);
@@ -15,7 +14,7 @@ async function openSheet(point, { isModerator = true } = {}) {
     return [200, updatedPoint];
   });
   const services = await openMapTab(await createSignedInServices({ isModerator }));
-  await pressMarker(/Bike rack/);
+  await pressButton(/Bike rack/);
   await screen.findByRole('button', { name: 'Route here' });
   return services;
 }
@@ -74,7 +73,7 @@ it('refuses a name that is too short', async () => {
   await pressButton('Edit');
 
   await fillField('Name', 'M');
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save changes' })));
+  await pressButton('Save changes');
 
   expect(await screen.findByText('Enter at least 2 characters.')).toBeOnTheScreen();
   expect(getSentUpdates()).toEqual([]);

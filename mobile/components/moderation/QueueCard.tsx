@@ -1,5 +1,4 @@
 import type { QueueItem } from '@pedalane/core';
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { joinFacts } from '@/lib/format/facts';
 import { formatPointName } from '@/lib/format/point';
 import { t } from '@/lib/i18n';
 import { formatByline } from '@/lib/moderation/formatItemTexts';
@@ -51,11 +51,11 @@ export function QueueCard({ item, onPress }: { item: QueueItem; onPress: () => v
 }
 
 function formatSummary(item: QueueItem): string {
-  const parts =
+  const facts =
     item.type === 'report'
       ? [t(`contributions.report.reasons.${item.reason}`), item.comment]
       : [t(`common.category.${item.draft.category}`), item.draft.address];
-  return compact(parts).join(' · ');
+  return joinFacts(facts);
 }
 
 const useStyles = createStylesHook(({ colors, radii }) => ({

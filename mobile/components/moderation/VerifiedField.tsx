@@ -20,7 +20,8 @@ export function VerifiedField(): ReactNode {
         subtitle={t('moderation.point.verifiedHint')}
         trailing={
           <Switch
-            aria-label={t('moderation.point.verified')}
+            // Switch does not convert `aria-label` for its native view.
+            accessibilityLabel={t('moderation.point.verified')}
             value={value}
             trackColor={{ true: colors.accentFill, false: colors.inactiveRoute }}
             thumbColor={colors.onFill}

@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
 import { useRoutePlan } from '@/contexts/RoutePlanContext';
 import { useLocationAccess } from '@/lib/hooks/useLocationAccess';
-import { usePlanRouteTo } from '@/lib/hooks/usePlanRouteTo';
 import { useRecentDestinations } from '@/lib/hooks/useRecentDestinations';
+import { useChooseWaypoint } from '@/lib/hooks/useWaypoints';
 import { t } from '@/lib/i18n';
 import { includesCurrentLocation, isPlace } from '@/lib/planner/place';
 
@@ -20,7 +20,7 @@ const MAX_RECENT_COUNT = 3;
 export function PlanSuggestions({ riderPosition }: { riderPosition: Position | null }): ReactNode {
   const { plan } = useRoutePlan();
   const access = useLocationAccess() ?? 'precise';
-  const planRouteTo = usePlanRouteTo();
+  const chooseDestination = useChooseWaypoint('destination');
   const hasRecents = useRecentDestinations().places.length > 0;
   const locationNotice = access !== 'precise' && includesCurrentLocation(plan) && (
     <LocationNotice access={access} />
@@ -46,7 +46,7 @@ export function PlanSuggestions({ riderPosition }: { riderPosition: Position | n
         <RecentDestinations
           maxCount={MAX_RECENT_COUNT}
           distanceOrigin={isPlace(plan.origin) ? plan.origin : riderPosition}
-          onChoose={planRouteTo}
+          onChoose={chooseDestination}
         />
       </View>
     </>

@@ -7,6 +7,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { joinFacts } from '@/lib/format/facts';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { formatRouteTexts, type RouteTexts } from '@/lib/planner/formatRouteTexts';
 import type { RankedRoute } from '@/lib/planner/rankRoutes';
@@ -57,7 +58,7 @@ function WideContent({ route: { sections }, texts }: ContentProps): ReactNode {
         <View style={styles.figures}>
           <AppText variant="figure">{texts.duration}</AppText>
           <AppText variant="secondary" color="secondaryText">
-            {[texts.distance, texts.extraTime].filter(Boolean).join(' · ')}
+            {joinFacts([texts.distance, texts.extraTime])}
           </AppText>
         </View>
         {texts.badges.map((badge) => (

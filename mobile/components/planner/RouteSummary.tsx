@@ -6,6 +6,7 @@ import { LaneBar } from '@/components/route/LaneBar';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
 import { formatDistanceLabel } from '@/lib/format/distance';
+import { joinFacts } from '@/lib/format/facts';
 import { formatDurationLabel } from '@/lib/format/time';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { t } from '@/lib/i18n';
@@ -38,7 +39,7 @@ export function RouteSummary({ option, destination, laneShare }: RouteSummaryPro
           {t('planner.steps.title', { destination: destination.label })}
         </AppText>
         <AppText variant="secondary" color="secondaryText">
-          {totals.filter(Boolean).join(' · ')}
+          {joinFacts(totals)}
         </AppText>
       </View>
       {laneShare && <LaneBar sections={kindTotals} />}

@@ -16,8 +16,9 @@ import { formatDistanceLabel } from '@/lib/format/distance';
 import { formatPointName } from '@/lib/format/point';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import type { NearbyParking } from '@/lib/hooks/useNearestParking';
-import { usePlanRouteTo } from '@/lib/hooks/usePlanRouteTo';
+import { useChooseWaypoint } from '@/lib/hooks/useWaypoints';
 import { t } from '@/lib/i18n';
+import { convertPointToPlace } from '@/lib/planner/convertPointToPlace';
 
 import { RIDE_TOUCH_TARGET } from './rideLayout';
 
@@ -43,11 +44,11 @@ function ParkingRows({ query: { data, error, refetch } }: ParkingListProps): Rea
   const styles = useStyles();
   const units = useDistanceUnits();
   const { dispatch } = useRoutePlan();
-  const planRouteTo = usePlanRouteTo();
+  const chooseDestination = useChooseWaypoint('destination');
 
   function planRouteFromHere(point: Point): void {
     dispatch({ type: 'waypointChosen', field: 'origin', waypoint: 'currentLocation' });
-    planRouteTo({ lat: point.lat, lng: point.lng, label: formatPointName(point) });
+    chooseDestination(convertPointToPlace(point));
   }
 
   if (!data && error) {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { renderWithProviders } from '@/test/renderApp';
+import { pressButton } from '@/test/userActions';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -22,7 +23,7 @@ async function renderConfirmSheet(props = {}) {
 it('confirms when the main button is pressed', async () => {
   const { onConfirm } = await renderConfirmSheet();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
 });

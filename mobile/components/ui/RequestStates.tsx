@@ -12,7 +12,7 @@ import { EmptyState } from './EmptyState';
 export function LoadingState(): ReactNode {
   const { colors } = useAppTheme();
   return (
-    // ActivityIndicator does not pass `aria-label` to its native view.
+    // ActivityIndicator does not convert `aria-label` for its native view.
     <View accessible aria-label={t('common.loading')} style={styles.loading}>
       <ActivityIndicator size="large" color={colors.accent} />
     </View>

@@ -1,8 +1,9 @@
-import type {
-  ModerationThread,
-  ModerationThreadsResponse,
-  ThreadMessage,
-  ThreadStatus,
+import {
+  IDEMPOTENCY_KEY_HEADER,
+  type ModerationThread,
+  type ModerationThreadsResponse,
+  type ThreadMessage,
+  type ThreadStatus,
 } from '@pedalane/core';
 import type { AxiosInstance } from 'axios';
 
@@ -35,6 +36,6 @@ export async function postAnswer(
   { text, idempotencyKey }: Answer,
 ): Promise<ThreadMessage> {
   const path = `${THREADS_PATH}/${threadId}/messages`;
-  const headers = { 'Idempotency-Key': idempotencyKey };
+  const headers = { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey };
   return (await client.post<ThreadMessage>(path, { text }, { headers })).data;
 }

@@ -4,6 +4,7 @@ import type { Contribution } from '@/lib/api/contributions';
 import type { ContributionWrite } from '@/lib/hooks/useContributions';
 import { t } from '@/lib/i18n';
 
+import { joinFacts } from './facts';
 import { formatPointName } from './point';
 
 interface ContributionSummary {
@@ -42,8 +43,4 @@ export function getDecision(contribution: Contribution | undefined): Decision {
   return 'draft' in contribution
     ? { reason: contribution.rejectReason, resultPointId: contribution.resultPointId }
     : { reason: contribution.dismissReason };
-}
-
-function joinFacts(facts: string[]): string {
-  return facts.filter(Boolean).join(' · ');
 }

@@ -1,6 +1,6 @@
-import { t } from '@/lib/i18n';
+import type { Units } from '@pedalane/core';
 
-export type DistanceUnits = 'km' | 'mi';
+import { t } from '@/lib/i18n';
 
 export interface RoundedDistance {
   value: number;
@@ -16,22 +16,14 @@ const unitSystems = {
 } as const;
 
 /** Rounds to `shortStep` metres or feet below 1000, and to a tenth of a kilometre or mile above. */
-export function roundDistance(
-  distanceM: number,
-  units: DistanceUnits,
-  shortStep = 10,
-): RoundedDistance {
+export function roundDistance(distanceM: number, units: Units, shortStep = 10): RoundedDistance {
   const { shortUnit, shortUnitM, longUnitM } = unitSystems[units];
   const shortValue = Math.round(distanceM / shortUnitM / shortStep) * shortStep;
   if (shortValue < 1000) return { value: shortValue, unit: shortUnit };
   return { value: Math.round((distanceM / longUnitM) * 10) / 10, unit: units };
 }
 
-export function formatDistanceLabel(
-  distanceM: number,
-  units: DistanceUnits,
-  shortStep?: number,
-): string {
+export function formatDistanceLabel(distanceM: number, units: Units, shortStep?: number): string {
   const { value, unit } = roundDistance(distanceM, units, shortStep);
   return t(`common.distance.${unit}`, {
     value: value.toFixed(unit === units && value < 100 ? 1 : 0),

@@ -1,4 +1,6 @@
-import { formatDistanceLabel, type DistanceUnits } from '@/lib/format/distance';
+import type { Units } from '@pedalane/core';
+
+import { formatDistanceLabel } from '@/lib/format/distance';
 import { formatDurationLabel } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 
@@ -16,7 +18,7 @@ export interface RouteTexts {
   description: string;
 }
 
-export function formatRouteTexts(route: RankedRoute, units: DistanceUnits): RouteTexts {
+export function formatRouteTexts(route: RankedRoute, units: Units): RouteTexts {
   const { option, lanePercent: percent, extraMinutes } = route;
   const duration = formatDurationLabel(option.durationS);
   const distance = formatDistanceLabel(option.distanceM, units);

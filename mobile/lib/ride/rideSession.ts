@@ -1,9 +1,8 @@
-import type { RouteRequest, RouteResponse } from '@pedalane/core';
+import type { RouteRequest, RouteResponse, Units } from '@pedalane/core';
 
 import { ConnectionError } from '@/lib/api/requestError';
 import type { Services } from '@/lib/device/services';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
-import type { DistanceUnits } from '@/lib/format/distance';
 
 import type { RidePlan } from './ridePlan';
 import { createRideState, type RideAction, type RideEvent, type RideState } from './rideState';
@@ -21,7 +20,7 @@ export interface RideDependencies {
 }
 
 interface VoiceSettings {
-  units: DistanceUnits;
+  units: Units;
   isMuted: boolean;
 }
 

@@ -1,6 +1,7 @@
+import type { Units } from '@pedalane/core';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { roundDistance, type DistanceUnits } from '@/lib/format/distance';
+import { roundDistance } from '@/lib/format/distance';
 import { t } from '@/lib/i18n';
 
 import { findCloseStep } from './rideRoute';
@@ -10,14 +11,14 @@ import { getDestinationGapM, getDistanceToStartM, getStepIndex } from './selecto
 const SPOKEN_FEET_INCREMENT = 50;
 
 /** Returns one utterance for all the events, since a second would cut off the first. May be empty. */
-export function composeSpeechText({ state, events }: RideUpdate, units: DistanceUnits): string {
+export function composeSpeechText({ state, events }: RideUpdate, units: Units): string {
   return events
     .flatMap((event) => describeEvent(event, state, units))
     .map((sentence) => t('ride.voice.sentence', { sentence }))
     .join(' ');
 }
 
-function describeEvent(event: RideEvent, state: RideState, units: DistanceUnits): string[] {
+function describeEvent(event: RideEvent, state: RideState, units: Units): string[] {
   const destination = state.destination.label;
   const describeDistance = (
     key: 'startAway' | 'destinationAway',
@@ -58,7 +59,7 @@ function describeDeparture(state: RideState): string[] {
   return firstStep && getStepIndex(state) === 0 ? [firstStep.text] : [];
 }
 
-function describeManeuver(cue: ManeuverCue, { route }: RideState, units: DistanceUnits): string[] {
+function describeManeuver(cue: ManeuverCue, { route }: RideState, units: Units): string[] {
   const step = route.option.steps[cue.stepIndex];
   if (!step) return [];
   const closeStep = findCloseStep(route, cue.stepIndex);
@@ -70,7 +71,7 @@ function describeManeuver(cue: ManeuverCue, { route }: RideState, units: Distanc
   return [t('ride.voice.ahead', { distance, instruction: lowerFirst(instruction) })];
 }
 
-function formatSpokenDistance(distanceM: number, units: DistanceUnits): string {
+function formatSpokenDistance(distanceM: number, units: Units): string {
   const { value, unit } = roundDistance(distanceM, units);
   if (value === 1 && unit === units) return t(`ride.voice.singleUnit.${unit}`);
   const spokenFeet = Math.max(1, Math.round(value / SPOKEN_FEET_INCREMENT)) * SPOKEN_FEET_INCREMENT;
