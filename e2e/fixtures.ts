@@ -1,17 +1,12 @@
 import { test as baseTest } from '@playwright/test';
 
-import type { PlatformStyle } from '@/constants/theme';
+import type { PlatformStyle } from '@/constants/appTheme';
 
 import { createAccount, type Account } from './harness/accounts';
 import { captureScreen } from './harness/captureScreen';
 import { Phone } from './harness/phone';
 
-export {
-  LANDMARKS,
-  NEARBY_POINTS,
-  SAMPLE_TRIP,
-  STALE_STATION,
-} from '../dev/sample-town/places';
+export { LANDMARKS, NEARBY_POINTS, SAMPLE_TRIP, STALE_STATION } from '../dev/sample-town/places';
 export { expect } from '@playwright/test';
 export { getSignInCode } from './harness/accounts';
 

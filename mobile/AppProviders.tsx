@@ -9,7 +9,7 @@ import { OutboxProvider } from '@/contexts/OutboxContext';
 import { RoutePlanProvider } from '@/contexts/RoutePlanContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
-import { SystemThemeProvider } from '@/contexts/ThemeContext';
+import { SystemThemeProvider } from '@/contexts/AppThemeContext';
 import type { Services } from '@/lib/device/services';
 import { CrashScreen } from '@/screens/CrashScreen';
 

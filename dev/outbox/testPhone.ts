@@ -4,7 +4,7 @@ import { GUEST_TOKEN_HEADER, type User } from '@pedalane/core';
 import type { Server } from '@pedalane/server/http/types';
 import type { ApiClient } from '@pedalane/server/test/apiClient';
 
-import { authorizeRequests, createHttpClient } from '@/lib/api/client';
+import { authorizeRequests, createHttpClient } from '@/lib/api/httpClient';
 import type { TokenStore } from '@/lib/device/services';
 import { createOutbox, type Outbox } from '@/lib/outbox/outbox';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';

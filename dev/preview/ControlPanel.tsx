@@ -5,7 +5,7 @@ import type { SentCode } from '../stand-ins/mailer';
 import { TEST_LOGINS } from '../testLogins';
 import type { Simulator } from './simulator';
 import { fetchStandInJson } from './standInApi';
-import type { DeviceSettings } from './types';
+import type { DeviceSettings } from './simulatorTypes';
 
 const OFF_ROUTE_DISTANCE_M = 80;
 const MAIL_POLL_INTERVAL_MS = 1000;

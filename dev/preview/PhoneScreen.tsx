@@ -5,7 +5,7 @@ import { StyleSheet, Text, useColorScheme, useWindowDimensions, View } from 'rea
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { darkColors, lightColors } from '@/constants/colors';
-import type { PlatformStyle } from '@/constants/theme';
+import type { PlatformStyle } from '@/constants/appTheme';
 import { textVariants } from '@/constants/typography';
 
 const MAX_HOME_BUTTON_PHONE_WIDTH = 375;

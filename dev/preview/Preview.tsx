@@ -7,7 +7,7 @@ import { ControlPanel } from './ControlPanel';
 import { PhoneScreen } from './PhoneScreen';
 import { createSimulator, type Simulator } from './simulator';
 import { fetchStandInJson } from './standInApi';
-import type { LaunchOptions, PreviewConfig } from './types';
+import type { LaunchOptions, PreviewConfig } from './simulatorTypes';
 
 const simulatorPromise = loadSimulator();
 

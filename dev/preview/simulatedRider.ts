@@ -14,7 +14,7 @@ import type { FakeLocation } from '@/test/fakeLocation';
 
 import { findVisibleMap } from './map/mountedMaps';
 import { findOffRoutePosition } from './offRoutePosition';
-import type { DeviceSettings } from './types';
+import type { DeviceSettings } from './simulatorTypes';
 
 const FIX_INTERVAL_S = 1;
 const FAST_FORWARD_STEP_M = 10;

@@ -6,7 +6,7 @@ import { createFakeLocation } from '@/test/fakeLocation';
 import { findVisibleMap } from './map/mountedMaps';
 import { PreviewMapView } from './map/PreviewMapView';
 import { createSimulatedRider, type SimulatedRider } from './simulatedRider';
-import type { DeviceLog, DeviceSettings, LaunchOptions, PreviewConfig } from './types';
+import type { DeviceLog, DeviceSettings, LaunchOptions, PreviewConfig } from './simulatorTypes';
 
 type DeviceState = DeviceSettings & DeviceLog;
 

@@ -6,7 +6,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { Basemap } from '../basemap/loadBasemap';
 import { PREVIEW_CORS_OPTIONS } from '../network';
-import type { PreviewConfig } from '../preview/types';
+import type { PreviewConfig } from '../preview/simulatorTypes';
 
 const require = createRequire(import.meta.url);
 const MAP_WORKER_PATH = require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs');

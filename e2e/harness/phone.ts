@@ -1,5 +1,5 @@
 import type { Position } from '@pedalane/core';
-import type { DeviceLog, DeviceSettings, LaunchOptions } from '../../dev/preview/types';
+import type { DeviceLog, DeviceSettings, LaunchOptions } from '../../dev/preview/simulatorTypes';
 import type {} from '../../dev/preview/simulator';
 import type { Page } from '@playwright/test';
 

@@ -8,7 +8,7 @@ import type { AxiosInstance } from 'axios';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { createHttpClient } from '@/lib/api/client';
+import { createHttpClient } from '@/lib/api/httpClient';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 import { useServices } from './ServicesContext';

@@ -12,7 +12,7 @@ import {
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { fetchUser, revokeToken } from '@/lib/api/account';
-import { authorizeRequests } from '@/lib/api/client';
+import { authorizeRequests } from '@/lib/api/httpClient';
 import type { Credentials, SessionUser } from '@/lib/session/credentials';
 import { savedPointsEntry } from '@/lib/session/savedPointsEntry';
 import { openSessionStore, type SessionStore } from '@/lib/session/sessionStore';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { SessionExpiryHandler } from '@/components/account/SessionExpiryHandler';
 import { ResumeRideOffer } from '@/components/ride/ResumeRideOffer';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { MapScreen } from '@/screens/MapScreen';
 import { PlannerScreen } from '@/screens/PlannerScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';

@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { TAB_BAR_HEIGHT } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { TAB_ROW_HEIGHT } from '@/constants/layout';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
-import { TabButton, type TabItem } from './TabButton';
+import { TabButton, type TabDescriptor } from './TabButton';
 import { useTabBarClearance } from './useTabBarClearance';
 
 const INDICATOR_HEIGHT = 32;
 const INDICATOR_MARGIN = 3;
 
 /** The Android tab bar, after Material 3's navigation bar. */
-export function DockedTabBar({ tabs }: { tabs: TabItem[] }): ReactNode {
+export function DockedTabBar({ tabs }: { tabs: TabDescriptor[] }): ReactNode {
   const styles = useStyles();
   const height = useTabBarClearance();
   return (
-    <View role="tablist" style={[styles.bar, { height, paddingBottom: height - TAB_BAR_HEIGHT }]}>
+    <View role="tablist" style={[styles.bar, { height, paddingBottom: height - TAB_ROW_HEIGHT }]}>
       {tabs.map((tab) => (
         <TabButton
           key={tab.label}

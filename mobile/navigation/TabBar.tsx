@@ -2,12 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import get from 'lodash/get';
 import type { ReactNode } from 'react';
 
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { DockedTabBar } from './DockedTabBar';
-import type { TabItem } from './TabButton';
+import type { TabDescriptor } from './TabButton';
 
 const tabAppearances = {
   Map: { labelKey: 'common.tabs.map', icon: 'map-outline', selectedIcon: 'map' },
@@ -26,7 +26,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const tabBarStyle = selectedRoute && descriptors[selectedRoute.key]?.options.tabBarStyle;
   if (get(tabBarStyle, 'display') === 'none') return null;
 
-  const tabs = state.routes.map((route): TabItem => {
+  const tabs = state.routes.map((route): TabDescriptor => {
     const { labelKey, icon, selectedIcon } =
       tabAppearances[route.name as keyof typeof tabAppearances];
     const isSelected = route === selectedRoute;

@@ -10,7 +10,7 @@ import { COMPACT_FONT_SCALE } from '@/constants/typography';
 
 const ICON_AREA_WIDTH = 56;
 
-export interface TabItem {
+export interface TabDescriptor {
   label: string;
   icon: IconName;
   isSelected: boolean;
@@ -18,7 +18,7 @@ export interface TabItem {
 }
 
 interface TabButtonProps extends PropsWithChildren {
-  tab: TabItem;
+  tab: TabDescriptor;
   iconAreaHeight: number;
 }
 

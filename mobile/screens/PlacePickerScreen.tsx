@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createRiderMarker } from '@/components/ui/mapMarkers';
 import { useStoredValue } from '@/contexts/LocalStoreContext';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { CameraTarget, MapViewport } from '@/lib/device/mapView';
 import { lastCameraEntry } from '@/lib/hooks/useMapCamera';
 import { useRiderPosition } from '@/lib/hooks/useRiderPosition';

@@ -18,7 +18,7 @@ import { createRouteLines } from '@/components/route/routeLines';
 import { StepRow } from '@/components/route/StepRow';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import type { CameraTarget } from '@/lib/device/mapView';
 import { useLaneShare } from '@/lib/hooks/useLaneShares';
 import { t } from '@/lib/i18n';

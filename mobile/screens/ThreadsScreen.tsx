@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OrphanedReplyCard } from '@/components/contact/OrphanedReplyCard';
 import { ThreadCard } from '@/components/contact/ThreadCard';
 import { EntryList } from '@/components/outbox/EntryList';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { GUTTER, spacing } from '@/constants/layout';
@@ -39,7 +39,7 @@ export function ThreadsScreen(): ReactNode {
           />
         }
       />
-      <ActionButton
+      <AppButton
         size="large"
         icon="pencil-outline"
         label={t('contact.newMessage')}

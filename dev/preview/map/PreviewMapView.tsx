@@ -2,7 +2,7 @@ import type { Feature } from 'geojson';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, type ReactNode } from 'react';
 
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { MapLine, MapViewProps } from '@/lib/device/mapView';
 
 import { LINES_ID } from './mapStyle';

@@ -7,7 +7,7 @@ import { FIELD_BORDER_WIDTH, FIELD_HEIGHT } from '@/components/forms/FilledInput
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 interface CodeInputProps {

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/forms/ErrorText';
 import { FormPage } from '@/components/forms/FormPage';
 import { useValidatedForm } from '@/components/forms/useValidatedForm';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { InlineNotice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/layout';
 import { describeRequestError, ResponseError } from '@/lib/api/requestError';
@@ -77,7 +77,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
           onChange={(code) => void changeCode(code)}
         />
         <ErrorText message={errorMessage} />
-        <ActionButton
+        <AppButton
           variant="text"
           size="small"
           label={t('account.signIn.resend')}

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { ErrorText } from '@/components/forms/ErrorText';
 import { EntryStatus } from '@/components/outbox/EntryStatus';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListSection } from '@/components/ui/ListSection';
 import { spacing } from '@/constants/layout';
 import { useOutboxItems } from '@/contexts/OutboxContext';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 import type { SessionUser } from '@/lib/session/credentials';
 
@@ -75,7 +75,7 @@ export function GuestCard(): ReactNode {
           </AppText>
         </View>
       </View>
-      <ActionButton
+      <AppButton
         label={t('account.signIn.title')}
         onPress={() => navigation.navigate('SignIn', {})}
       />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 import { formatCalendarDate, formatClockTime } from '@/lib/format/time';
 

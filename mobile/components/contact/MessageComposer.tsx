@@ -9,7 +9,7 @@ import { useValidatedForm } from '@/components/forms/useValidatedForm';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 const CONTROL_SIZE = 48;

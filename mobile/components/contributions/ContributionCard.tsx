@@ -6,7 +6,7 @@ import { EntryActions } from '@/components/outbox/EntryActions';
 import { EntryNote } from '@/components/outbox/EntryNote';
 import { EntryStatusRow } from '@/components/outbox/EntryStatus';
 import { RefusalNotice } from '@/components/outbox/RefusalNotice';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { CategoryDisc } from '@/components/ui/IconDisc';
 import { ListSection } from '@/components/ui/ListSection';
@@ -59,7 +59,7 @@ export function ContributionCard({ record, resource, item }: ContributionEntry):
       {item && <RefusalNotice key={item.id} item={item} />}
       {!resource?.decidedAt && <EntryActions record={record} title={title} onEdit={openForm} />}
       {resultPointId && (
-        <ActionButton
+        <AppButton
           size="small"
           variant="secondary"
           icon="map-marker-outline"

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createPinMarker } from '@/components/ui/mapMarkers';
 import { spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { formatPointName } from '@/lib/format/point';
 import { useShortDistanceFormat } from '@/lib/hooks/useShortDistanceFormat';
 import { t } from '@/lib/i18n';

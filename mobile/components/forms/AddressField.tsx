@@ -3,7 +3,7 @@ import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { spacing } from '@/constants/layout';
 import { useReverseLookup } from '@/lib/hooks/useReverseLookup';
 import { t } from '@/lib/i18n';
@@ -47,7 +47,7 @@ export function AddressField({ isPrefilled }: { isPrefilled: boolean }): ReactNo
         onChangeText={() => setFollowsPin(false)}
       />
       {!followsPin && pinAddress !== '' && pinAddress !== values.address && (
-        <ActionButton
+        <AppButton
           variant="text"
           size="small"
           icon="map-marker-outline"

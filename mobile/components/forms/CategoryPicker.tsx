@@ -9,7 +9,7 @@ import { CategoryDisc } from '@/components/ui/IconDisc';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { iconSizes, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 import { FieldFrame } from './FieldFrame';

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { inputFont, MAX_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 export const FIELD_HEIGHT = 56;
 export const FIELD_BORDER_WIDTH = 1.5;

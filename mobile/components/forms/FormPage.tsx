@@ -8,10 +8,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { Page } from '@/components/ui/Page';
 import { GUTTER, spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 
 import { DiscardGuard } from './DiscardGuard';
 import { ErrorText } from './ErrorText';
@@ -79,7 +79,7 @@ export function FormPage<Values>({
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.smd }]}
       >
         <ErrorText message={form.status as string | undefined} />
-        <ActionButton
+        <AppButton
           label={submitLabel}
           size="large"
           variant={isDestructive ? 'danger' : 'primary'}

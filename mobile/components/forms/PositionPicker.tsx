@@ -8,7 +8,7 @@ import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createPinMarker } from '@/components/ui/mapMarkers';
 import { spacing } from '@/constants/layout';
 import { useLocalStore } from '@/contexts/LocalStoreContext';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import type { CameraTarget } from '@/lib/device/mapView';
 import { lastCameraEntry } from '@/lib/hooks/useMapCamera';
 import { useRiderPosition } from '@/lib/hooks/useRiderPosition';

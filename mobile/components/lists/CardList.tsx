@@ -6,7 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { usePageContentStyle } from '@/components/ui/Page';
 import { ErrorState, LoadingState } from '@/components/ui/RequestStates';
 import { spacing } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 import { FailureCard } from './FailureCard';

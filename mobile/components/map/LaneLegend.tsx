@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 import { MIN_LANE_ZOOM_LEVEL } from '@/lib/map/laneLines';
 

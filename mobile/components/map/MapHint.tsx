@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/constants/icons';
 import { iconSizes, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 
 const CAPSULE_HEIGHT = 32;
 

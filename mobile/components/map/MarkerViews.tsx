@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { categoryIcons } from '@/constants/icons';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 /** Room for the shadow, which also enlarges the touch target. */
 const DISC_MARGIN = 6;

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorText } from '@/components/forms/ErrorText';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { describeRequestError } from '@/lib/api/requestError';
 import { useSaveToggle } from '@/lib/hooks/useSaveToggle';
 import { useChooseWaypoint } from '@/lib/hooks/useWaypoints';
@@ -27,7 +27,7 @@ export function PointActions({ point }: { point: Point }): ReactNode {
     <View style={styles.actions}>
       {error && <ErrorText message={describeRequestError(error)} />}
       <View style={styles.row}>
-        <ActionButton
+        <AppButton
           icon="directions"
           label={t('map.sheet.routeHere')}
           onPress={() => chooseDestination(convertPointToPlace(point))}
@@ -41,7 +41,7 @@ export function PointActions({ point }: { point: Point }): ReactNode {
           <Icon name={isSaved ? 'bookmark' : 'bookmark-outline'} />
         </PressTarget>
       </View>
-      <ActionButton
+      <AppButton
         variant="text"
         size="small"
         label={t('map.sheet.reportProblem')}

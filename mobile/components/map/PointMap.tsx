@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createRiderMarker } from '@/components/ui/mapMarkers';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { MapLine, MapViewProps } from '@/lib/device/mapView';
 import { clusterPoints, computeExpansionCamera } from '@/lib/map/clusters';
 import type { LaneLine } from '@/lib/map/laneLines';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import type { Unsubscribe } from '@/lib/emitter';
 import { formatCalendarDate, formatClockTime } from '@/lib/format/time';
 import { t } from '@/lib/i18n';

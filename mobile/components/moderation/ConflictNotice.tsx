@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice, type NoticeProps } from '@/components/ui/Notice';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import type { ItemReview } from '@/lib/hooks/useItemReview';
 import { t } from '@/lib/i18n';
 import { listFieldEdits, type FieldEdit } from '@/lib/moderation/formatItemTexts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '@/components/forms/ErrorText';
-import { ActionButton, type ButtonAction } from '@/components/ui/ActionButton';
+import { AppButton, type ButtonAction } from '@/components/ui/AppButton';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
 import { describeRequestError } from '@/lib/api/requestError';
@@ -24,13 +24,13 @@ export function DecisionBar({
     <>
       {error && <ErrorText message={describeRequestError(error)} />}
       <View style={styles.row}>
-        <ActionButton
+        <AppButton
           {...rejectAction}
           variant="dangerSecondary"
           isDisabled={isPending}
           style={styles.rejectButton}
         />
-        <ActionButton {...acceptAction} isLoading={isPending} style={styles.acceptButton} />
+        <AppButton {...acceptAction} isLoading={isPending} style={styles.acceptButton} />
       </View>
     </>
   );

@@ -8,7 +8,7 @@ import { MapHeader } from '@/components/planner/MapHeader';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createPinMarker } from '@/components/ui/mapMarkers';
 import { GUTTER, spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import type { CameraTarget, MapMarker } from '@/lib/device/mapView';
 import { t } from '@/lib/i18n';
 

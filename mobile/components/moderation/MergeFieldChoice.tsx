@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { useShortDistanceFormat } from '@/lib/hooks/useShortDistanceFormat';
 import { t } from '@/lib/i18n';
 import { formatDraftField } from '@/lib/moderation/formatItemTexts';
@@ -40,7 +40,7 @@ export function MergeFieldChoice({
   const positionTexts = usePositionTexts(drafts);
   const label = t(`moderation.fields.${field}`);
 
-  function formatValue(side: MergeSide): string {
+  function formatSideText(side: MergeSide): string {
     return field === 'position' ? positionTexts[side] : formatDraftField(drafts[side], field);
   }
 
@@ -48,7 +48,7 @@ export function MergeFieldChoice({
     return (
       <FieldFrame name={field} label={label} note={t('moderation.merge.identical')}>
         <View style={styles.tile}>
-          <AppText variant="secondary">{formatValue('existing')}</AppText>
+          <AppText variant="secondary">{formatSideText('existing')}</AppText>
         </View>
       </FieldFrame>
     );
@@ -61,7 +61,7 @@ export function MergeFieldChoice({
           <MergeOption
             key={side}
             sideLabel={sideLabels[side]}
-            text={formatValue(side)}
+            text={formatSideText(side)}
             isSelected={side === selectedSide}
             onPress={() => onSelect(side)}
           />

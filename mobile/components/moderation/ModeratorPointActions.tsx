@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { ErrorText } from '@/components/forms/ErrorText';
-import type { ButtonAction } from '@/components/ui/ActionButton';
+import type { ButtonAction } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
@@ -13,7 +13,7 @@ import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { useSignedInUser } from '@/contexts/SessionContext';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { describeRequestError } from '@/lib/api/requestError';
 import { useUpdatePoint } from '@/lib/hooks/useUpdatePoint';
 import { t } from '@/lib/i18n';

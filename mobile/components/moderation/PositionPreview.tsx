@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { CategoryMarkerView } from '@/components/map/MarkerViews';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 const SIZE = 84;
 const CENTER = SIZE / 2;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { joinFacts } from '@/lib/format/facts';
 import { formatPointName } from '@/lib/format/point';
 import { t } from '@/lib/i18n';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { createPointMarker } from '@/components/map/pointMarkers';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import type { ItemReview } from '@/lib/hooks/useItemReview';
 import { t } from '@/lib/i18n';
 import { getItemPoint } from '@/lib/moderation/queueItem';
@@ -30,7 +30,7 @@ export function ReviewPage({ review, footer, children }: ReviewPageProps): React
   }
 
   const returnButton = (
-    <ActionButton label={t('moderation.queue.return')} onPress={() => navigation.goBack()} />
+    <AppButton label={t('moderation.queue.return')} onPress={() => navigation.goBack()} />
   );
 
   return (

@@ -4,7 +4,7 @@ import { Switch } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 /** The Formik field `verified`. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { spacing } from '@/constants/layout';
 import { t } from '@/lib/i18n';
 import type { OutboxRecord } from '@/lib/outbox/outboxItem';
@@ -23,7 +23,7 @@ export function EntryActions({ record, title, onEdit }: EntryActionsProps): Reac
   return (
     <View style={styles.row}>
       {onEdit && (
-        <ActionButton
+        <AppButton
           size="small"
           variant="secondary"
           icon="pencil-outline"
@@ -32,7 +32,7 @@ export function EntryActions({ record, title, onEdit }: EntryActionsProps): Reac
           style={styles.button}
         />
       )}
-      <ActionButton
+      <AppButton
         size="small"
         variant="dangerSecondary"
         icon="trash-can-outline"

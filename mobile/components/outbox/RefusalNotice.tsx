@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DuplicateSheet } from '@/components/contributions/DuplicateSheet';
 import { ErrorText } from '@/components/forms/ErrorText';
-import { ActionButton, type ButtonAction } from '@/components/ui/ActionButton';
+import { AppButton, type ButtonAction } from '@/components/ui/AppButton';
 import { useOutbox } from '@/contexts/OutboxContext';
 import { describeRequestError } from '@/lib/api/requestError';
 import { t } from '@/lib/i18n';
@@ -42,7 +42,7 @@ export function RefusalNotice({ item }: { item: OutboxItem }): ReactNode {
     <>
       <EntryNote isError title={getRefusalTitle(item)} text={item.refusal.message} />
       {actions.map((action) => (
-        <ActionButton key={action.label} size="small" variant="secondary" {...action} />
+        <AppButton key={action.label} size="small" variant="secondary" {...action} />
       ))}
       {storageError && <ErrorText message={describeRequestError(storageError)} />}
       {openWarning && (

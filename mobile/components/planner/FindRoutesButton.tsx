@@ -1,7 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { useRoutePlan } from '@/contexts/RoutePlanContext';
 import { useRecentDestinations } from '@/lib/hooks/useRecentDestinations';
 import { useWaypoints } from '@/lib/hooks/useWaypoints';
@@ -29,7 +29,7 @@ export function FindRoutesButton({
   }
 
   return (
-    <ActionButton
+    <AppButton
       label={isSearching ? progressLabel : t('planner.findRoutes')}
       icon="directions"
       isDisabled={!origin || !destination}

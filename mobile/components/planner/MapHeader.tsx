@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ButtonAction } from '@/components/ui/ActionButton';
+import type { ButtonAction } from '@/components/ui/AppButton';
 import { FloatingButton } from '@/components/ui/IconButton';
 import type { IconName } from '@/constants/icons';
 import { GUTTER, spacing } from '@/constants/layout';

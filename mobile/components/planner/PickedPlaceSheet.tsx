@@ -2,7 +2,7 @@ import type { Position } from '@pedalane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/layout';
@@ -31,7 +31,7 @@ export function PickedPlaceSheet({
   const place = position && !lookup.isPending ? createPlace(position, lookup.data) : null;
 
   const button = (
-    <ActionButton
+    <AppButton
       label={t(`planner.picker.confirm.${field}`)}
       isDisabled={!place}
       onPress={() => place && chooseWaypoint(place)}

@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createRiderMarker } from '@/components/ui/mapMarkers';
 import { useRoutePlan } from '@/contexts/RoutePlanContext';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { MapViewProps } from '@/lib/device/mapView';
 import type { FoundRoutes } from '@/lib/hooks/useRouteSearch';
 import { isPlace } from '@/lib/planner/place';

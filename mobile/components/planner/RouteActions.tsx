@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { spacing } from '@/constants/layout';
 import { t } from '@/lib/i18n';
 import type { Place } from '@/lib/planner/place';
@@ -17,13 +17,13 @@ export function RouteActions({ option, destination }: RouteActionsProps): ReactN
   const navigation = useNavigation();
   return (
     <View style={styles.actions}>
-      <ActionButton
+      <AppButton
         label={t('planner.options.steps')}
         icon="format-list-bulleted"
         variant="secondary"
         onPress={() => navigation.navigate('RouteSteps', { option, destination })}
       />
-      <ActionButton
+      <AppButton
         label={t('planner.options.start')}
         icon="navigation"
         onPress={() => navigation.navigate('Ride', { option, destination })}

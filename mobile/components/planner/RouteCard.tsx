@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { joinFacts } from '@/lib/format/facts';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { formatRouteTexts, type RouteTexts } from '@/lib/planner/formatRouteTexts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 import type { FoundRoutes } from '@/lib/hooks/useRouteSearch';
@@ -46,7 +46,7 @@ export function RouteCards({ search, onSelect }: RouteCardsProps): ReactNode {
       {selectedRoute.sections ? (
         <RouteLegend />
       ) : (
-        <ActionButton
+        <AppButton
           label={t('planner.options.retryLaneShare')}
           icon="refresh"
           variant="text"

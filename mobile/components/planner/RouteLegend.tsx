@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 import { SECTION_KINDS } from '@/lib/route/laneSections';
 

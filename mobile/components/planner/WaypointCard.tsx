@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { GUTTER, spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import type { WaypointField } from '@/lib/planner/place';
 
 const ICON_SIZE = 18;

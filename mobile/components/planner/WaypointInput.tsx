@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { inputFont, MAX_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 import type { WaypointField } from '@/lib/planner/place';
 

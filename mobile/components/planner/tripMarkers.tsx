@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { maneuverIcons } from '@/components/route/maneuverIcons';
 import { Icon } from '@/components/ui/Icon';
 import { createPinMarker } from '@/components/ui/mapMarkers';
-import type { Theme } from '@/constants/theme';
+import type { Theme } from '@/constants/appTheme';
 import type { MapMarker } from '@/lib/device/mapView';
 import { t } from '@/lib/i18n';
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Sheet } from '@/components/ui/Sheet';
@@ -37,7 +37,7 @@ export function ArrivalSheet({
 
   return (
     <Sheet
-      footer={<ActionButton label={t('ride.done')} size="large" onPress={onDone} />}
+      footer={<AppButton label={t('ride.done')} size="large" onPress={onDone} />}
       topClearance={MIN_MAP_HEIGHT}
       onCoveredHeightChange={onCoveredHeightChange}
     >

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { spacing } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import type { LocationAccess } from '@/lib/device/location';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
@@ -33,7 +33,7 @@ export function LocationBanner({
           </RideText>
         </View>
       </View>
-      <ActionButton label={t('common.openSettings')} size="large" onPress={location.openSettings} />
+      <AppButton label={t('common.openSettings')} size="large" onPress={location.openSettings} />
     </View>
   );
 }

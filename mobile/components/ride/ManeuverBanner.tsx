@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { maneuverIcons } from '@/components/route/maneuverIcons';
 import { Icon } from '@/components/ui/Icon';
 import { iconSizes, spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { formatDistanceLabel } from '@/lib/format/distance';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { t } from '@/lib/i18n';

@@ -10,7 +10,7 @@ import { InlineNotice } from '@/components/ui/Notice';
 import { LoadingState } from '@/components/ui/RequestStates';
 import { spacing } from '@/constants/layout';
 import { useRoutePlan } from '@/contexts/RoutePlanContext';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { describeRequestError } from '@/lib/api/requestError';
 import { formatDistanceLabel } from '@/lib/format/distance';
 import { formatPointName } from '@/lib/format/point';

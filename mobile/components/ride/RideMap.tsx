@@ -5,7 +5,7 @@ import { createPointMarker } from '@/components/map/pointMarkers';
 import { createDestinationMarker } from '@/components/planner/tripMarkers';
 import { MapCanvas } from '@/components/ui/MapCanvas';
 import { createRiderMarker } from '@/components/ui/mapMarkers';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { NearbyParking } from '@/lib/hooks/useNearestParking';
 import type { RideState } from '@/lib/ride/rideState';
 import { hasWeakSignal } from '@/lib/ride/selectors';

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { iconSizes, spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { RideText } from './RideText';

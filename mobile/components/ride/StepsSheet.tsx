@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StepRow } from '@/components/route/StepRow';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/layout';
@@ -44,7 +44,7 @@ export function StepsSheet({
   const buttons = (
     <View style={styles.buttons}>
       {state.fix && (
-        <ActionButton
+        <AppButton
           label={t('ride.reroute')}
           variant="secondary"
           size="large"
@@ -53,7 +53,7 @@ export function StepsSheet({
           style={styles.rerouteButton}
         />
       )}
-      <ActionButton
+      <AppButton
         label={t('common.close')}
         size="large"
         onPress={onClose}

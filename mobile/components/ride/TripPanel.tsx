@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { formatDistanceLabel } from '@/lib/format/distance';
 import { formatClockTime, formatDurationLabel } from '@/lib/format/time';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
@@ -59,7 +59,7 @@ export function TripPanel({
             })}
           </RideText>
         </View>
-        <ActionButton
+        <AppButton
           label={t('ride.end')}
           variant="dangerSecondary"
           size="large"

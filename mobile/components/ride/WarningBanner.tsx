@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppButton } from '@/components/ui/AppButton';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
 
@@ -47,7 +47,7 @@ export function WarningBanner({
           ))}
         </View>
       </View>
-      <ActionButton
+      <AppButton
         label={t('ride.reroute')}
         variant="onDanger"
         size="large"

@@ -1,6 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Theme } from '@/constants/theme';
+import type { Theme } from '@/constants/appTheme';
 import type { MapMarker } from '@/lib/device/mapView';
 import { t } from '@/lib/i18n';
 import type { Pose } from '@/lib/ride/pose';

@@ -2,7 +2,7 @@ import type { LaneSection, MeasuredLine } from '@pedalane/core';
 import { useMemo } from 'react';
 
 import { createRouteLines, ROUTE_Z_INDEX } from '@/components/route/routeLines';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { MapLine } from '@/lib/device/mapView';
 import { createRiddenLineSlicer } from '@/lib/ride/riddenLine';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { formatDistanceLabel } from '@/lib/format/distance';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { t } from '@/lib/i18n';

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, textVariants, type TextVariant } from '@/constants/typography';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

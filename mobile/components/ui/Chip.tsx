@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { GUTTER, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

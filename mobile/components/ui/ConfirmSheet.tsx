@@ -3,10 +3,10 @@ import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { spacing } from '@/constants/layout';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
-import { ActionButton } from './ActionButton';
+import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Sheet } from './Sheet';
 
@@ -42,14 +42,14 @@ export function ConfirmSheet({
 
   const buttons = (
     <>
-      <ActionButton
+      <AppButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         size="large"
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <ActionButton
+      <AppButton
         label={cancelLabel}
         variant="secondary"
         size="large"

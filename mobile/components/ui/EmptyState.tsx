@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
 
-import { ActionButton, type ButtonAction } from './ActionButton';
+import { AppButton, type ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 
@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           </AppText>
         )}
       </View>
-      {action && <ActionButton {...action} variant="secondary" style={styles.action} />}
+      {action && <AppButton {...action} variant="secondary" style={styles.action} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { iconSizes } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 
 interface IconProps {
   name: IconName;

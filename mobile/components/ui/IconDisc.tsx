@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { categoryIcons, type IconName } from '@/constants/icons';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 
 import { Icon } from './Icon';
 

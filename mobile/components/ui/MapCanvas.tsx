@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import type { MapViewProps } from '@/lib/device/mapView';
 import { t } from '@/lib/i18n';
 

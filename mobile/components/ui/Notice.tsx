@@ -4,11 +4,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
 
-import type { ButtonAction } from './ActionButton';
+import type { ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 import { FloatingSurface } from './FloatingSurface';
 import { IconButton } from './IconButton';

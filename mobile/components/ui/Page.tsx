@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 import { t } from '@/lib/i18n';
 
 import { AppText } from './AppText';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import { ConnectionError, describeRequestError } from '@/lib/api/requestError';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';

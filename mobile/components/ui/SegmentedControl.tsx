@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook } from '@/contexts/AppThemeContext';
 
 import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';

@@ -15,7 +15,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 import { useTabBarClearance } from '@/navigation/useTabBarClearance';
 
 const SCREEN_MARGIN = spacing.sm;

@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

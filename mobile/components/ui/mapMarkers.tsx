@@ -2,7 +2,7 @@ import type { Position } from '@pedalane/core';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Theme } from '@/constants/theme';
+import type { Theme } from '@/constants/appTheme';
 import type { MapMarker } from '@/lib/device/mapView';
 import { t } from '@/lib/i18n';
 

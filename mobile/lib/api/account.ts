@@ -7,7 +7,7 @@ import type {
 } from '@pedalane/core';
 import type { AxiosInstance } from 'axios';
 
-import { createAuthorizationHeader } from './client';
+import { createAuthorizationHeader } from './httpClient';
 
 export async function requestSignInCode(client: AxiosInstance, email: string): Promise<void> {
   await client.post('/auth/codes', { email });

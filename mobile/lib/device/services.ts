@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PlatformStyle } from '@/constants/theme';
+import type { PlatformStyle } from '@/constants/appTheme';
 import type { Unsubscribe } from '@/lib/emitter';
 
 import type { LocationService } from './location';

@@ -1,7 +1,7 @@
 import { IDEMPOTENCY_KEY_HEADER, idParamsSchema } from '@pedalane/core';
 import type { AxiosInstance } from 'axios';
 
-import { createAuthorizationHeader } from '@/lib/api/client';
+import { createAuthorizationHeader } from '@/lib/api/httpClient';
 
 import type { OutboxItem, OutboxWrite } from './outboxItem';
 

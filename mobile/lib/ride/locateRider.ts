@@ -4,7 +4,7 @@ import type { PositionFix } from '@/lib/device/location';
 
 import { finishRide, isArriving } from './arrival';
 import { computeDistanceToLineM, findProjections, type Projection } from './lineIndex';
-import type { Motion } from './motion';
+import type { Motion } from './riderMotion';
 import { computeFreePose, snapPose } from './pose';
 import { createProgress, updateProgress } from './progress';
 import { cancelRerouting } from './rerouting';

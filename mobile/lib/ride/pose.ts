@@ -8,7 +8,7 @@ import {
 
 import type { PositionFix } from '@/lib/device/location';
 
-import type { Motion } from './motion';
+import type { Motion } from './riderMotion';
 import type { Progress } from './progress';
 
 /** The route's direction is that of a chord, so that a kink of a few metres does not turn the map. */

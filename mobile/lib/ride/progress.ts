@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import type { Motion } from './motion';
+import type { Motion } from './riderMotion';
 
 /** A match that is farther than this from the estimate is a real jump, not noise. */
 const MAX_NOISE_M = 75;

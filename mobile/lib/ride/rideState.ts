@@ -3,7 +3,7 @@ import type { RouteOption, RouteRequest } from '@pedalane/core';
 import type { PositionFix } from '@/lib/device/location';
 import type { Place } from '@/lib/planner/place';
 
-import type { Motion } from './motion';
+import type { Motion } from './riderMotion';
 import { computeRoutePose, type Pose } from './pose';
 import { createProgress, type Progress } from './progress';
 import type { RidePlan } from './ridePlan';

@@ -15,7 +15,7 @@ import {
 import type { PositionFix } from '@/lib/device/location';
 
 import type { Projection } from './lineIndex';
-import type { Motion } from './motion';
+import type { Motion } from './riderMotion';
 
 /** The most that any jump along the route costs, so that a shortcut is accepted after a few fixes. */
 const MAX_JUMP_COST = 80;

@@ -2,7 +2,7 @@ import type { PositionFix } from '@/lib/device/location';
 
 import { locateRider } from './locateRider';
 import { announceManeuver } from './maneuverCues';
-import { updateMotion } from './motion';
+import { updateMotion } from './riderMotion';
 import { closeRequest, keepRoute, queueReroute, replaceRoute, requestDueRoute } from './rerouting';
 import type { RideAction, RideState, RideUpdate } from './rideState';
 import { isUsableFix } from './selectors';

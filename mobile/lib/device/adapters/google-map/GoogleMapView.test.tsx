@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { View } from 'react-native';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { SystemThemeProvider } from '@/contexts/ThemeContext';
+import { SystemThemeProvider } from '@/contexts/AppThemeContext';
 import { createFakeServices } from '@/test/fakeServices';
 
 import { GoogleMapView } from './GoogleMapView';

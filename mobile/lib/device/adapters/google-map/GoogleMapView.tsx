@@ -5,7 +5,7 @@ import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '@/constants/layout';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { CameraTarget, MapViewProps } from '@/lib/device/mapView';
 
 import { convertToCamera, moveCamera, readViewport } from './camera';

@@ -3,7 +3,7 @@ import { createFakeServices } from '@/test/fakeServices';
 import { mockApi } from '@/test/mockApi';
 import { createSignedInServices } from '@/test/session';
 
-import { authorizeRequests, createAuthorizationHeader, createHttpClient } from './client';
+import { authorizeRequests, createAuthorizationHeader, createHttpClient } from './httpClient';
 import { ConnectionError, describeRequestError } from './requestError';
 
 function requestErrorDescription() {

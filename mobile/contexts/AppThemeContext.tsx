@@ -2,12 +2,12 @@ import memoize from 'lodash/memoize';
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, type StyleSheet } from 'react-native';
 
-import { createTheme, type Theme } from '@/constants/theme';
+import { createTheme, type Theme } from '@/constants/appTheme';
 
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const ThemeContext = createContext<Theme | null>(null);
+const AppThemeContext = createContext<Theme | null>(null);
 
 export function SystemThemeProvider({ children }: PropsWithChildren): ReactNode {
   const { platformStyle } = useServices();
@@ -16,11 +16,11 @@ export function SystemThemeProvider({ children }: PropsWithChildren): ReactNode 
     () => createTheme(platformStyle, colorScheme),
     [platformStyle, colorScheme],
   );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return <AppThemeContext value={theme}>{children}</AppThemeContext>;
 }
 
 export function useAppTheme(): Theme {
-  return useRequiredContext(ThemeContext);
+  return useRequiredContext(AppThemeContext);
 }
 
 /** Returns a hook for styles that depend on the theme. `createStyles` runs once for each theme. */

@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
-import { createStylesHook, useAppTheme } from '@/contexts/ThemeContext';
+import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,7 +31,7 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
-interface ActionButtonProps extends ButtonAction {
+interface AppButtonProps extends ButtonAction {
   icon?: IconName;
   variant?: Variant;
   size?: keyof typeof heights;
@@ -40,7 +40,7 @@ interface ActionButtonProps extends ButtonAction {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({
+export function AppButton({
   label,
   onPress,
   icon,
@@ -49,7 +49,7 @@ export function ActionButton({
   isDisabled = false,
   isLoading = false,
   style,
-}: ActionButtonProps): ReactNode {
+}: AppButtonProps): ReactNode {
   const { colors } = useAppTheme();
   const styles = useStyles();
   const { background, content } = variantColors[isDisabled ? 'disabled' : variant];

@@ -1,6 +1,6 @@
 import type { Position } from '@pedalane/core';
 
-import type { PlatformStyle } from '@/constants/theme';
+import type { PlatformStyle } from '@/constants/appTheme';
 import type { LocationAccess } from '@/lib/device/location';
 
 /** What the stand-in server tells the preview at start-up. */
