@@ -3,7 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#0A5C45';
 const APPLICATION_ID = 'app.pedalane';
 
-const { API_URL, APP_VARIANT, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const environment: Record<string, string | undefined> = process.env;
+const { API_URL, APP_VARIANT, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = environment;
 
 /** The map plugin drops a missing key silently, and a release build refuses plain HTTP. */
 function assertReleaseSettings(): void {

@@ -1,5 +1,5 @@
 import type { QueueItem, ReportQueueItem, SubmissionQueueItem } from '@pedalane/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createReport, createSubmission } from './accountFixtures';
 import type { FakeServices } from './fakeServices';
