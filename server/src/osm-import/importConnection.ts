@@ -14,7 +14,7 @@ const SESSION_SETTINGS = `
   set client_connection_check_interval = '1s';
   set statement_timeout = 0;
   set idle_in_transaction_session_timeout = 0;
-  set work_mem = '32MB';
+  set work_mem = '128MB';
   set temp_buffers = '256MB';
   set gin_pending_list_limit = '64MB';
 `;
@@ -80,6 +80,7 @@ async function* formatCsvBatches(
 /** COPY reads only an unquoted, empty field as NULL. */
 function formatCsvField(value: unknown): string {
   if (value === null || value === undefined) return '';
+  if (typeof value === 'number') return String(value);
   const text = typeof value === 'string' ? value : JSON.stringify(value);
   return `"${text.replaceAll('"', '""')}"`;
 }

@@ -17,7 +17,8 @@ const INTERPOLATION_STEPS = new Map(Object.entries({ all: 1, odd: 2, even: 2 }))
 /** One role of an OSM object. A shop with an address gives two elements. */
 interface SearchElement {
   kind: ResultType | 'boundary' | 'interpolation';
-  geometry: OsmFeature['geometry'];
+  /** GeoJSON, or WKT, which PostGIS parses faster. */
+  geometry: OsmFeature['geometry'] | string;
   /** For an address, the name of its street. */
   name?: string;
   alternativeNames?: string;
@@ -121,7 +122,7 @@ function listAddresses({ tags, geometry }: OsmFeature): SearchElement[] {
   return splitHouseNumbers(houseNumbers).flatMap((houseNumber) =>
     listNumbers(houseNumber, { lat, lng }).map((number) => ({
       kind: 'address',
-      geometry: { type: 'Point', coordinates: [lng, lat] },
+      geometry: `POINT(${lng} ${lat})`,
       name: getStreetName(tags),
       houseNumber,
       number,
