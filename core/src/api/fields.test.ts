@@ -23,6 +23,10 @@ describe('createTextSchema', () => {
     expect(schema.parse('ra\0c\ud83dk')).toBe('rack');
   });
 
+  it('counts a letter and its combining accent as one character', () => {
+    expect(schema.parse('e\u0301'.repeat(8))).toBe('\u00e9'.repeat(8));
+  });
+
   it('keeps surrogate pairs', () => {
     expect(schema.parse('rack 🚲')).toBe('rack 🚲');
   });

@@ -30,8 +30,9 @@ export const boundingBoxSchema = z
  */
 export function createTextSchema({ min, max }: { min: number; max: number }): z.ZodString {
   return z
-    .string(REQUIRED_MESSAGE)
+    .string({ error: ({ input }) => (input === undefined ? REQUIRED_MESSAGE : 'Enter a text.') })
     .overwrite((text) => text.replace(/[\0\ud800-\udfff]/gu, ''))
+    .normalize()
     .trim()
     .min(min, min > 1 ? `Enter at least ${min} characters.` : REQUIRED_MESSAGE)
     .max(max, `Use at most ${max} characters.`);
