@@ -19,7 +19,7 @@ export const SYDNEY = { lat: -33.87, lng: 151.2 };
 export interface ImportTarget {
   database: Database;
   options: ImportOptions;
-  importFixture: (regionName: string, fixture: OsmFixture) => Promise<void>;
+  importFixture: (regionName: string, fixture: OsmFixture) => Promise<unknown>;
   listLaneNames: () => Promise<(string | null)[]>;
   listGraphVersions: () => Promise<string[]>;
   /** Every table row with its row version, and every file in the data directory. */

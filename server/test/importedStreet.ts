@@ -12,7 +12,7 @@ export interface ImportedStreet {
   /** A trip along the street. */
   trip: RouteRequest;
   /** Imports the same file again, which commits a new graph. */
-  rebuildGraph: () => Promise<void>;
+  rebuildGraph: () => Promise<unknown>;
   removeFiles: () => Promise<void>;
 }
 

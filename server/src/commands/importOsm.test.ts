@@ -34,8 +34,14 @@ async function runDuringImport(target, action) {
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
   `;
 
+  // A table lock would also block the clean-up after an interruption.
+  await sql`
+    create function wait_for_test() returns trigger language plpgsql
+    as 'begin perform pg_advisory_xact_lock(1); return new; end';
+    create trigger wait_for_test before insert on routing_graphs execute function wait_for_test();
+  `.execute(target.database);
   return target.database.transaction().execute(async (transaction) => {
-    await sql`lock table routing_graphs in share mode`.execute(transaction);
+    await sql`select pg_advisory_xact_lock(1)`.execute(transaction);
     const subprocess = spawnImport([filePath], createEnvironment(target));
     await expect
       .poll(async () => (await blockedSessions.execute(target.database)).rows, { timeout: 100_000 })
@@ -74,6 +80,15 @@ it('stores the region under the --region name, which region:remove takes', async
   });
 
   expect(stdout).toContain('Removed old town.');
+});
+
+it('asks for no restart when nothing changed', async () => {
+  const target = await createImportTarget();
+  await target.importFixture('town', town);
+
+  const { stdout } = await spawnImport([await writeFixture(town)], createEnvironment(target));
+
+  expect(stdout).toMatch(/Nothing changed\.$/);
 });
 
 it.each([[[]], [['a.osm', 'b.osm']], [['a.osm', '--regoin', 'a']]])(
@@ -116,6 +131,20 @@ describe('an import that is half way', () => {
       exitCode: 1,
       stderr: 'Interrupted. The previous data is unchanged.',
     });
+  });
+
+  it('reports a lost database connection in one line', async () => {
+    const target = await createImportTarget();
+
+    const { stderr } = await runDuringImport(target, async (subprocess) => {
+      await sql`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'
+      `.execute(target.database);
+      return subprocess;
+    });
+
+    expect(stderr).toMatch(/^PostgreSQL became unavailable.*$/);
   });
 
   it('leaves nothing behind after SIGINT', async () => {

@@ -13,11 +13,11 @@ await runCommand(async () => {
   const [file] = positionals;
   if (!file || positionals.length > 1) throw new OperatorError(USAGE);
 
-  await importRegion({
+  const outcome = await importRegion({
     ...createImportOptions(),
     filePath: resolvePathArgument(file),
     regionName: values.region,
     force: values.force,
   });
-  console.log(RESTART_NOTICE);
+  if (outcome === 'imported') console.log(RESTART_NOTICE);
 });

@@ -5,14 +5,18 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 /** pg and its pool give these errors no code. */
 const LOST_CONNECTION_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
-const SOCKET_SYSCALLS = ['getaddrinfo', 'connect', 'read', 'write'];
+const LOST_SOCKET_CODES = ['ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+const CONNECTING_SYSCALLS = ['getaddrinfo', 'connect'];
 
 /** Tells whether `error` means that PostgreSQL is stopped, restarting, unreachable or overloaded. */
 export function isDatabaseUnavailableError(error: NodeJS.ErrnoException): boolean {
   // Node reports one error for each address of a host name.
   if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailableError);
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+  const { code = '', syscall = '', message } = error;
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(code);
   return (
-    SOCKET_SYSCALLS.includes(error.syscall ?? '') || LOST_CONNECTION_PATTERN.test(error.message)
+    CONNECTING_SYSCALLS.includes(syscall) ||
+    LOST_SOCKET_CODES.includes(code) ||
+    LOST_CONNECTION_PATTERN.test(message)
   );
 }

@@ -25,11 +25,11 @@ export interface ImportConnection {
 }
 
 /** Runs `operation` with one connection. Aborting `signal` cancels its running statement. */
-export async function withImportConnection(
+export async function withImportConnection<Result>(
   databaseUrl: string,
   signal: AbortSignal,
-  operation: (connection: ImportConnection) => Promise<void>,
-): Promise<void> {
+  operation: (connection: ImportConnection) => Promise<Result>,
+): Promise<Result> {
   const pool = await connectPool(databaseUrl);
   const client = await pool.connect();
   const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
@@ -42,7 +42,7 @@ export async function withImportConnection(
   signal.addEventListener('abort', cancelStatement);
   try {
     await client.query(SESSION_SETTINGS);
-    await operation(wrapClient(client));
+    return await operation(wrapClient(client));
   } finally {
     signal.removeEventListener('abort', cancelStatement);
     client.release();

@@ -36,11 +36,13 @@ interface NewRegion extends PreparedExtract {
 }
 
 /** Adds or refreshes one region. It commits everything or nothing. */
-export async function importRegion(options: RegionImportOptions): Promise<void> {
+export async function importRegion(
+  options: RegionImportOptions,
+): Promise<'imported' | 'unchanged'> {
   const filePath = path.resolve(options.filePath);
   const name = normalizeRegionName(options.regionName ?? getDefaultRegionName(filePath));
 
-  await runImportSession(options, async (session) => {
+  return runImportSession(options, async (session) => {
     const extractPath = getExtractPath(session.dataDirectory, session.importId);
     await createDirectory(path.dirname(extractPath));
     const preparedExtract = await runStage(session, 'Reading the file', () =>
@@ -49,7 +51,7 @@ export async function importRegion(options: RegionImportOptions): Promise<void> 
     const region = { ...preparedExtract, name, filePath, importId: session.importId };
     if (!options.force && (await isUpToDate(session, region))) {
       session.reportProgress(`Region "${name}" is up to date. Nothing changed.`);
-      return;
+      return 'unchanged';
     }
 
     const extract = await runStage(session, 'Locating ways', () =>
@@ -61,6 +63,7 @@ export async function importRegion(options: RegionImportOptions): Promise<void> 
       await rebuildData({ ...session, database }, extract);
     });
     session.reportProgress(`Imported region "${name}".`);
+    return 'imported';
   });
 }
 

@@ -7,6 +7,7 @@ import once from 'lodash/once.js';
 
 import { OperatorError } from '../commands/runCommand';
 import type { Database } from '../database/connection';
+import { isDatabaseUnavailableError } from '../database/errors';
 import { assertMigrated } from '../database/migrator';
 import { indexChangedPoints } from '../geocoding/index/pointIndex';
 import { createDirectory, getTemporaryDirectory, removeUnusedFiles } from './dataDirectory';
@@ -23,14 +24,14 @@ export interface ImportSession
 }
 
 /** Runs `operation` while no other import runs, then deletes the files that are no longer used. */
-export async function runImportSession(
+export async function runImportSession<Result>(
   options: ImportOptions,
-  operation: (session: ImportSession) => Promise<void>,
-): Promise<void> {
+  operation: (session: ImportSession) => Promise<Result>,
+): Promise<Result> {
   const { databaseUrl, reportProgress = () => {}, signal = new AbortController().signal } = options;
   const dataDirectory = path.resolve(options.dataDirectory);
 
-  await withImportConnection(databaseUrl, signal, async (connection) => {
+  return withImportConnection(databaseUrl, signal, async (connection) => {
     const { database } = connection;
     await assertMigrated(database);
     const reportWaiting = once(() => reportProgress('Waiting for another import to finish.'));
@@ -54,11 +55,13 @@ export async function runImportSession(
       reportProgress,
       signal,
     };
-    await operation(session).finally(() => cleanUpSession(session));
-  }).catch((error: unknown) => {
-    throw signal.aborted
-      ? new OperatorError('Interrupted. The previous data is unchanged.')
-      : error;
+    return operation(session).finally(() => cleanUpSession(session));
+  }).catch((error: Error) => {
+    if (signal.aborted) throw new OperatorError('Interrupted. The previous data is unchanged.');
+    if (!isDatabaseUnavailableError(error)) throw error;
+    throw new OperatorError(
+      `PostgreSQL became unavailable (${error.message}). Run the command again when it is back.`,
+    );
   });
 }
 

@@ -12,6 +12,8 @@ const SIGNATURE_BYTE_COUNT = 64;
 const FORMAT_SIGNATURES = [
   { format: 'pbf', signature: /^.{6}OSMHeader/s },
   { format: 'osm', signature: /^(\xef\xbb\xbf)?\s*</ },
+  { format: 'osm.gz', signature: /^\x1f\x8b/ },
+  { format: 'osm.bz2', signature: /^BZh/ },
 ];
 
 export type Bounds = [west: number, south: number, east: number, north: number];

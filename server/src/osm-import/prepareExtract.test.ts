@@ -54,6 +54,8 @@ describe('gives the same result as for sorted XML', () => {
     ['town.osm.pbf.1', 'pbf'],
     ['-my town (1).pbf', 'pbf'],
     ['map', 'osm'],
+    ['town.osm (1).gz', 'osm.gz'],
+    ['TOWN.OSM.BZ2', 'osm.bz2'],
   ])('for %s', async (fileName, format) => {
     const filePath = await convertTown(fileName, '-f', format);
 

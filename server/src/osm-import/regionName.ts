@@ -13,6 +13,7 @@ export function normalizeRegionName(text: string): string {
   return name;
 }
 
+/** A second download, such as `city.osm (1).pbf` or `city.osm.pbf.1`, gets the name of the first. */
 export function getDefaultRegionName(filePath: string): string {
-  return path.basename(filePath).replace(/\.(osm|pbf|xml|o5m|opl)(\..*)?$/i, '');
+  return path.basename(filePath).replace(/\.(osm|pbf|xml|o5m|opl)([. (].*)?$/i, '');
 }
