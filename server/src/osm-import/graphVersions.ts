@@ -60,7 +60,7 @@ function selectCurrentVersion(
   return database
     .selectFrom('routingGraphs')
     .select('version')
-    .where(({ exists, selectFrom }) => exists(selectFrom('regions').select('name')))
+    .where((builder) => builder.exists(builder.selectFrom('regions').select('name')))
     .orderBy('sequenceNumber', 'desc')
     .limit(1);
 }

@@ -1,4 +1,4 @@
-import { execa, ExecaError } from 'execa';
+import { execa, type ExecaError } from 'execa';
 
 import { OperatorError } from '../commands/runCommand';
 
@@ -10,7 +10,7 @@ export const OPL_FORMAT = 'opl,add_metadata=false';
 /** Runs osmium to its end, and returns its standard output. */
 export async function runOsmium(args: string[], signal: AbortSignal): Promise<string> {
   const { stdout } = await execa('osmium', args, { cancelSignal: signal }).catch(
-    (error: unknown) => {
+    (error: ExecaError) => {
       throwIfFailure(error);
       return { stdout: '' };
     },
@@ -39,8 +39,7 @@ export async function* streamOsmiumLines(
   }
 }
 
-function throwIfFailure(error: unknown): void {
-  if (!(error instanceof ExecaError)) throw error;
+function throwIfFailure(error: ExecaError & Error): void {
   if (error.code === 'ENOENT') {
     throw new OperatorError(
       'Cannot find osmium. Install it (Debian: apt install osmium-tool; macOS: brew install osmium-tool).',

@@ -3,8 +3,6 @@ import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { ExecaError } from 'execa';
-
 import { parseRelation } from './opl';
 import { LOCATED_FORMAT, OPL_FORMAT, runOsmium, streamOsmiumLines } from './osmium';
 import type { MergedExtract, OsmTags } from './types';
