@@ -5,11 +5,13 @@ import {
   fillRepairPoint,
   getTextField,
   getVisibleText,
+  openProfile,
   openProfileRow,
   postSubmission,
   pressButton,
   VACANT_POSITION,
 } from './harness/profile';
+import { stallRequests } from './harness/responses';
 import { completeSignIn, storeSession } from './harness/signIn';
 
 async function listSubmissions({ api }) {
@@ -101,6 +103,59 @@ test.describe('signed in', () => {
     await getVisibleText(page, 'Pending').waitFor();
     await expect(getVisibleText(page, 'Waiting to send')).toBeHidden();
     expect(await listSubmissions(account)).toHaveLength(1);
+  });
+
+  test('stores a submission once after a double tap', async ({ page, phone }) => {
+    await phone.launchApp();
+    await phone.longPressMap(VACANT_POSITION);
+    await fillRepairPoint(page, 'Chain Gang');
+
+    await page.getByRole('button', { name: 'Submit' }).dblclick();
+
+    await getVisibleText(page, 'Pending').waitFor();
+    expect(await listSubmissions(account)).toHaveLength(1);
+  });
+
+  test('keeps a submission whose form is left while it is being sent', async ({ page, phone }) => {
+    await phone.launchApp();
+    await phone.longPressMap(VACANT_POSITION);
+    await fillRepairPoint(page, 'Chain Gang');
+    await stallRequests(page, '**/submissions');
+    await pressButton(page, 'Submit');
+
+    await pressButton(page, 'Back');
+
+    await openProfileRow(page, 'My Contributions');
+    await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
+  });
+
+  test("holds a waiting submission through another user's session", async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    async function switchUser({ email }) {
+      await pressButton(page, 'Sign out');
+      await pressButton(page, 'Yes, sign out');
+      await pressButton(page, 'Sign in');
+      await phone.updateSettings({ isOnline: true });
+      await completeSignIn(page, email);
+    }
+
+    const otherAccount = await createAccount();
+    await phone.launchApp({ isOnline: false });
+    await phone.longPressMap(VACANT_POSITION);
+    await fillRepairPoint(page, 'Chain Gang');
+    await pressButton(page, 'Submit');
+    await getVisibleText(page, 'Waiting to send').waitFor();
+    await pressButton(page, 'Back');
+    await openProfile(page);
+
+    await switchUser(otherAccount);
+    await switchUser(account);
+
+    await expect.poll(() => listSubmissions(account)).toHaveLength(1);
+    expect(await listSubmissions(otherAccount)).toEqual([]);
   });
 
   test('reports a problem with a point', async ({ page, phone }) => {
