@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import clamp from 'lodash/clamp';
 import type { TextStyle } from 'react-native';
 
 export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
@@ -42,5 +43,11 @@ export const inputFont: TextStyle = { ...regular, fontSize: textVariants.body.fo
 
 export const MAX_FONT_SCALE = 2;
 
-/** Limit on the system text size for controls of a fixed height, such as tabs and chips. */
+/** Limit on the system text size for whatever cannot scroll, such as tabs and chips. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** Titles grow less than body text, or their words would break on a narrow phone. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const maxBodySize = textVariants.body.fontSize * MAX_FONT_SCALE;
+  return clamp(maxBodySize / textVariants[variant].fontSize, COMPACT_FONT_SCALE, MAX_FONT_SCALE);
+}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FormikContextType } from 'formik';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FormPage } from '@/components/forms/FormPage';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Page } from '@/components/ui/Page';
+import { Page, usePageContentStyle } from '@/components/ui/Page';
 import type { ItemReview } from '@/lib/hooks/useItemReview';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
@@ -43,14 +44,19 @@ export function DecisionFormPage<Values>({
 
 function ClosedItemState(description: ConflictDescription): ReactNode {
   const navigation = useNavigation();
+  const contentStyle = usePageContentStyle();
   useAnnouncement(description.title);
   return (
-    <EmptyState
-      {...description}
-      action={{
-        label: t('moderation.queue.return'),
-        onPress: () => navigation.navigate('Moderation', undefined, { pop: true }),
-      }}
-    />
+    <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+      <EmptyState
+        {...description}
+        action={{
+          label: t('moderation.queue.return'),
+          onPress: () => navigation.navigate('Moderation', undefined, { pop: true }),
+        }}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { createStylesHook, useAppTheme } from '@/contexts/AppThemeContext';
 
 import { AppText } from './AppText';
@@ -71,6 +72,8 @@ export function AppButton({
       <AppText
         variant={size === 'small' ? 'secondaryStrong' : 'bodyStrong'}
         color={content}
+        // Larger buttons are pinned, and must leave room for the content that scrolls.
+        maxFontSizeMultiplier={size === 'small' ? MAX_FONT_SCALE : COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { MAX_FONT_SCALE, textVariants, type TextVariant } from '@/constants/typography';
+import { getMaxFontScale, textVariants, type TextVariant } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 
 interface AppTextProps extends TextProps {
@@ -19,7 +19,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textVariants[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -38,8 +38,14 @@ export function ListRow({
   onPress,
   style,
 }: ListRowProps): ReactNode {
-  // Two lines of large text hold only a few words.
-  const maxLineCount = useHasLargeText() ? undefined : 2;
+  // Large text needs more lines, and the width that the value would take.
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? undefined : 2;
+  const valueText = value !== undefined && (
+    <AppText variant="secondary" color="secondaryText">
+      {value}
+    </AppText>
+  );
   const hasChevron = onPress && trailing === undefined && !isDestructive;
   const content = (
     <>
@@ -57,12 +63,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="secondary" color="secondaryText">
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {hasChevron ? <Icon name="chevron-right" color="secondaryText" /> : trailing}
     </>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
@@ -22,6 +23,7 @@ export interface NoticeProps {
   tone?: Tone;
   action?: ButtonAction;
   onDismiss?: () => void;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +35,7 @@ export function InlineNotice({
   tone,
   action,
   onDismiss,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: NoticeProps): ReactNode {
   useAnnouncement([title, message].filter(Boolean).join('\n'));
@@ -40,15 +43,17 @@ export function InlineNotice({
     <View role="alert" style={[styles.notice, style]}>
       <IconDisc icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </AppText>
         {message !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
+          <AppText variant="secondary" color="secondaryText" maxFontSizeMultiplier={maxFontScale}>
             {message}
           </AppText>
         )}
         {action && (
           <PressTarget onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="secondaryStrong" color="accent">
+            <AppText variant="secondaryStrong" color="accent" maxFontSizeMultiplier={maxFontScale}>
               {action.label}
             </AppText>
           </PressTarget>
@@ -72,7 +77,7 @@ export function FloatingNotice({ style, ...props }: NoticeProps): ReactNode {
   const { radii } = useAppTheme();
   return (
     <FloatingSurface radius={radii.card} style={style}>
-      <InlineNotice {...props} style={styles.floatingContent} />
+      <InlineNotice {...props} maxFontScale={COMPACT_FONT_SCALE} style={styles.floatingContent} />
     </FloatingSurface>
   );
 }
