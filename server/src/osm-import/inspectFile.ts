@@ -20,7 +20,7 @@ export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** The output of `osmium fileinfo --extended --json`. */
 export interface FileInfo {
-  header: { boxes: Bounds[]; with_history: boolean; option: Record<string, string> };
+  header: { boxes: Bounds[]; with_history: boolean; option: Record<string, string> | null };
   data: {
     bbox: Bounds;
     timestamp?: { first: string; last: string };

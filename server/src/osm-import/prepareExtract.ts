@@ -62,6 +62,6 @@ async function* streamSortedUniqueObjects(
 function findDataDate({ header, data }: FileInfo): Date | undefined {
   // Where objects have no timestamps, `first` is empty and `last` is in 1970.
   const lastEditTime = data.timestamp?.first && data.timestamp.last;
-  const time = header.option.osmosis_replication_timestamp ?? lastEditTime;
+  const time = header.option?.osmosis_replication_timestamp ?? lastEditTime;
   return time ? new Date(time) : undefined;
 }
