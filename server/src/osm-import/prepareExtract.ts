@@ -60,8 +60,7 @@ async function* streamSortedUniqueObjects(
 }
 
 function findDataDate({ header, data }: FileInfo): Date | undefined {
-  // Where objects have no timestamps, `first` is empty and `last` is in 1970.
-  const lastEditTime = data.timestamp?.first && data.timestamp.last;
-  const time = header.option?.osmosis_replication_timestamp ?? lastEditTime;
-  return time ? new Date(time) : undefined;
+  const time = header.option?.osmosis_replication_timestamp ?? data.timestamp?.last;
+  // Where no object has a timestamp, osmium reports one in 1970.
+  return time && !time.startsWith('1970') ? new Date(time) : undefined;
 }
