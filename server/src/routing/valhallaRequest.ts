@@ -10,8 +10,11 @@ export interface PathQuery extends Trip {
   movableEndpoints?: Endpoint[];
 }
 
-/** The nearest way, and the nearest one from which 50 nodes can be reached. */
-const NARROW_SNAPPING = { radius: 0, minimum_reachability: 50 };
+/**
+ * The nearest way, and the nearest one from which 10 nodes can be reached. Every search pays for
+ * counting them, so the rare larger isolated network is left to `moveToConnectedWays`.
+ */
+const NARROW_SNAPPING = { radius: 0, minimum_reachability: 10 };
 /** Every way in range. Valhalla charges for the distance to a way, and so prefers a near one. */
 const WIDE_SNAPPING = { radius: MAX_SNAP_DISTANCE_M, minimum_reachability: 0 };
 
