@@ -74,6 +74,17 @@ describe('options', () => {
     expect(hasVertex(options[0], town, [1125, -1100])).toBe(true);
   });
 
+  it('finds lanes within that limit when a route just beyond it is all on lanes', async () => {
+    const town = createTown();
+    town.addWay(parseOffsets('0,0 1500,1470 3000,0'), CYCLE_PATH);
+    town.addWay(parseOffsets('0,0 1400,-540'), CYCLE_PATH);
+    town.addWay(parseOffsets('1400,-540 3000,0'), STREET);
+
+    const { options } = await planTrip(town, TRIP);
+
+    expect(hasVertex(options[0], town, [1400, -540])).toBe(true);
+  });
+
   it('gives one option where two routes share over 85% of their length', async () => {
     const town = new OsmFixture(HEIDELBERG);
     town.addWay(parseOffsets('-20,0 1400,0 1700,0 3020,0'), STREET);
