@@ -1,9 +1,8 @@
-import { convertToCoordinate, type Coordinate } from '@pedalane/core';
 import { sql } from 'kysely';
 
 import { formatLineString } from '../../lanes/formatLineString';
-import type { WayNode } from '../opl';
 import { replaceRows } from '../replaceRows';
+import { splitAtMissingNodes } from '../splitAtMissingNodes';
 import { streamWays } from '../streamWays';
 import type { ImportContext, MergedExtract } from '../types';
 
@@ -30,19 +29,9 @@ export async function loadLaneSegments({
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
   for await (const { id, tags, nodes, laneKind } of streamWays(extract, ['w/highway'])) {
     if (!laneKind) continue;
-    for (const [index, coords] of splitAtMissingNodes(nodes).entries()) {
+    for (const [index, { coords }] of splitAtMissingNodes(nodes).entries()) {
       const segmentId = index === 0 ? `w${id}` : `w${id}.${index}`;
       yield [segmentId, laneKind, tags.name, formatLineString(coords)];
     }
   }
-}
-
-/** A way that leaves the extract and returns must not be drawn straight across the gap. */
-function splitAtMissingNodes(nodes: WayNode[]): Coordinate[][] {
-  const parts: Coordinate[][] = [[]];
-  for (const { position } of nodes) {
-    if (position) parts.at(-1)?.push(convertToCoordinate(position));
-    else parts.push([]);
-  }
-  return parts.filter((coords) => coords.length >= 2);
 }

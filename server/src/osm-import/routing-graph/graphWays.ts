@@ -1,6 +1,6 @@
-import { convertToCoordinate, type Coordinate, type LaneKind } from '@pedalane/core';
+import type { Coordinate, LaneKind } from '@pedalane/core';
 
-import type { WayNode } from '../opl';
+import { splitAtMissingNodes } from '../splitAtMissingNodes';
 import { streamWays } from '../streamWays';
 import type { MergedExtract, OsmTags } from '../types';
 
@@ -13,8 +13,6 @@ export interface GraphWay {
   laneKind?: LaneKind;
 }
 
-type NodeRun = Pick<GraphWay, 'nodeIds' | 'coords'>;
-
 export async function* streamGraphWays(
   extract: MergedExtract,
   tagFilters: string[],
@@ -23,19 +21,4 @@ export async function* streamGraphWays(
     for (const { nodeIds, coords } of splitAtMissingNodes(nodes))
       yield { id, tags, nodeIds, coords, laneKind };
   }
-}
-
-function splitAtMissingNodes(nodes: WayNode[]): NodeRun[] {
-  let run: NodeRun = { nodeIds: [], coords: [] };
-  const runs = [run];
-  for (const { id, position } of nodes) {
-    if (position) {
-      run.nodeIds.push(id);
-      run.coords.push(convertToCoordinate(position));
-    } else {
-      run = { nodeIds: [], coords: [] };
-      runs.push(run);
-    }
-  }
-  return runs.filter(({ nodeIds }) => nodeIds.length > 1);
 }
