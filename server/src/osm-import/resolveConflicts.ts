@@ -15,6 +15,9 @@ import { streamWayLines } from './streamWays';
 // would then cut the roads and signed routes of the older region at the newer one's border. So a
 // reference that only the older copy has is restored, if the newer extract lacks its target too.
 
+/** In osmium 1.19, `diff` writes these fields whatever the output format says. */
+const EMPTY_METADATA = ' v0 dV c0 t i0 u';
+
 interface ExtractPair {
   workspace: Workspace;
   newerPath: string;
@@ -141,7 +144,7 @@ function streamConflicts(
 async function* pairLines(lines: AsyncIterable<string>): AsyncGenerator<Conflict> {
   let previousLine = '';
   for await (const signedLine of lines) {
-    const line = signedLine.replace(/^[-+]/, '');
+    const line = signedLine.replace(/^[-+]/, '').replace(EMPTY_METADATA, '');
     if (previousLine.startsWith(line.slice(0, line.indexOf(' ') + 1))) yield [previousLine, line];
     previousLine = line;
   }
