@@ -41,6 +41,7 @@ export function TabButton({ tab, iconAreaHeight, children }: TabButtonProps): Re
         variant="tabLabel"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {tab.label}
