@@ -40,7 +40,7 @@ export function RideScreen({ route }: StaticScreenProps<RidePlan>): ReactNode {
   });
 
   function endRide(): void {
-    session.end();
+    session.endRide();
     setOpenSheet(null);
     navigation.navigate('Tabs', { screen: 'Planner' }, { pop: true });
   }

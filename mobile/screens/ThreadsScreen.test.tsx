@@ -63,13 +63,13 @@ describe('a message that is written offline', () => {
     await screen.findByText('Waiting to send');
   });
 
-  async function reconnect() {
+  async function restoreConnection() {
     act(() => services.connectivity.setOnline(true));
     await screen.findByText('Open');
   }
 
   it('is sent once back online', async () => {
-    await reconnect();
+    await restoreConnection();
 
     expect(getRequestBodies('post', '/threads')).toEqual([MESSAGE]);
   });
@@ -88,7 +88,7 @@ describe('a message that is written offline', () => {
     await pressButton('Save changes');
     await screen.findByText('Canal path');
 
-    await reconnect();
+    await restoreConnection();
 
     expect(getRequestBodies('post', '/threads')).toEqual([{ ...MESSAGE, subject: 'Canal path' }]);
   });

@@ -59,8 +59,8 @@ export function useRideSession(plan: RidePlan): RunningRide {
   // Android's quick settings switch location off and on while the app stays in the foreground.
   const access = useLocationAccess(hasWeakSignal(state) ? ACCESS_POLL_INTERVAL_MS : undefined);
   useEffect(() => {
-    session.start(providesPosition(access));
-    return session.stop;
+    session.startGuidance(providesPosition(access));
+    return session.stopGuidance;
   }, [session, access]);
 
   return { session, state, access };

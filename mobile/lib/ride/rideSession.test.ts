@@ -22,7 +22,7 @@ function startSession({ canLocate = true } = {}) {
     { option: straightOption, destination },
     { services, fetchRoutes, savePlan },
   );
-  session.start(canLocate);
+  session.startGuidance(canLocate);
   const releaseWakeLock = services.keepAwake.acquireWakeLock.mock.results[0].value;
   const rider = new TestRider(services.location.emitFix);
   return { ...services, session, rider, fetchRoutes, savePlan, releaseWakeLock };
@@ -102,7 +102,7 @@ describe('End', () => {
   it('releases the location updates, the wake lock and speech', () => {
     const { session, location, releaseWakeLock, speech } = startSession();
 
-    session.end();
+    session.endRide();
 
     expect(location.isTrackingRide()).toBe(false);
     expect(releaseWakeLock).toHaveBeenCalledTimes(1);
@@ -113,7 +113,7 @@ describe('End', () => {
     const { session, rider, savePlan } = startSession();
     rider.rideTo([120, 0]);
 
-    session.end();
+    session.endRide();
     await flushPromises();
 
     expect(session.getState().route.option).toBe(straightOption);

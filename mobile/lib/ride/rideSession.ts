@@ -27,12 +27,12 @@ interface VoiceSettings {
 export interface RideSession {
   getState: () => RideState;
   subscribe: (onChange: () => void) => Unsubscribe;
-  /** Acquires the wake lock and, if `canLocate`, the location updates. May follow `stop`. */
-  start: (canLocate: boolean) => void;
+  /** Acquires the wake lock and, if `canLocate`, the location updates. May follow `stopGuidance`. */
+  startGuidance: (canLocate: boolean) => void;
   /** Releases the device. The saved ride stays, so it can be resumed. */
-  stop: () => void;
+  stopGuidance: () => void;
   /** Releases the device and discards the saved ride. */
-  end: () => void;
+  endRide: () => void;
   requestReroute: () => void;
   configureVoice: (settings: VoiceSettings) => void;
 }
@@ -52,7 +52,7 @@ export function createRideSession(
   let voice: VoiceSettings = { units: 'km', isMuted: false };
   let releaseCallbacks: (() => void)[] = [];
 
-  function dispatch(action: RideAction): void {
+  function dispatchAction(action: RideAction): void {
     const isRunning = releaseCallbacks.length > 0;
     if (!isRunning) return;
     const update = updateRideState(state, action);
@@ -68,7 +68,7 @@ export function createRideSession(
 
   function handleEvent(event: RideEvent): void {
     if (event.type === 'offRoute' || event.type === 'wrongWay') haptics.playWarning();
-    if (event.type === 'routeNeeded') void fetchReroute(event.request).then(dispatch);
+    if (event.type === 'routeNeeded') void fetchReroute(event.request).then(dispatchAction);
     if (event.type === 'routeReplaced') saveRide();
     if (event.type === 'arrived') {
       haptics.playSuccess();
@@ -102,19 +102,21 @@ export function createRideSession(
     releaseCallbacks = [];
   }
 
-  function start(canLocate: boolean): void {
+  function startGuidance(canLocate: boolean): void {
     if (state.hasArrived) return;
     const timer = setInterval(
-      () => dispatch({ type: 'timerTicked', elapsedMs: TICK_INTERVAL_MS }),
+      () => dispatchAction({ type: 'timerTicked', elapsedMs: TICK_INTERVAL_MS }),
       TICK_INTERVAL_MS,
     );
     releaseCallbacks.push(() => clearInterval(timer), keepAwake.acquireWakeLock());
     saveRide();
     if (!canLocate) return;
-    releaseCallbacks.push(location.trackRide((fix) => dispatch({ type: 'positionReceived', fix })));
+    releaseCallbacks.push(
+      location.trackRide((fix) => dispatchAction({ type: 'positionReceived', fix })),
+    );
   }
 
-  function stop(): void {
+  function stopGuidance(): void {
     releaseDevice();
     speech.stopSpeaking();
   }
@@ -122,13 +124,13 @@ export function createRideSession(
   return {
     getState: () => state,
     subscribe: changes.subscribe,
-    start,
-    stop,
-    end: () => {
-      stop();
+    startGuidance,
+    stopGuidance,
+    endRide: () => {
+      stopGuidance();
       savePlan(null);
     },
-    requestReroute: () => dispatch({ type: 'rerouteRequested' }),
+    requestReroute: () => dispatchAction({ type: 'rerouteRequested' }),
     configureVoice: (settings) => {
       voice = settings;
       if (settings.isMuted) speech.stopSpeaking();
