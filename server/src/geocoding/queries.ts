@@ -2,7 +2,7 @@ import { computeMetersPerLngDegree, METERS_PER_LAT_DEGREE, type Position } from 
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
-import { listScopeFilters } from './index/filters';
+import { listScopeFilters, type FilterGroup } from './index/filters';
 import type { PlaceRow } from './index/placeRow';
 import { DISTANCE_WEIGHT } from './ranking/costs';
 
@@ -29,30 +29,40 @@ export interface Candidate extends Omit<PlaceRow, 'id' | 'terms'> {
 }
 
 interface CandidateRequest {
-  filters: string[];
+  filterGroups: FilterGroup[];
   numbers: number[];
   position?: Position;
 }
 
 /**
- * Returns the nearest and most important places that pass each of the `filters`. Each is tried in the
- * narrowest scope first, so the work for a common word does not grow with the data.
+ * Returns the nearest and most important places that pass each filter of `filterGroups`. Each is tried
+ * in the narrowest scope first, so the work for a common word does not grow with the data.
  */
 export async function findCandidates(
   database: Database,
-  { filters, numbers, position }: CandidateRequest,
+  { filterGroups, numbers, position }: CandidateRequest,
 ): Promise<Candidate[]> {
   const scopes = sql`(${listScopeFilters(position)}::tsquery[])`;
-  const scopedIds = selectBestIds(sql`terms @@ filter and terms @@ ${scopes}[step + 1]`, position);
-  const worldwideIds = selectBestIds(sql`terms @@ filter`, position);
+  const condition = sql<boolean>`terms @@ next_scan.filter`;
+  const scopedIds = selectBestIds(
+    sql`${condition} and terms @@ ${scopes}[next_scan.step]`,
+    position,
+  );
+  const worldwideIds = selectBestIds(condition, position);
   const { rows } = await sql<Candidate>`
     with recursive scans as (
-      select filter, 0 as step, '{}'::text[] collate "C" as ids
-      from unnest(${filters}::tsquery[]) filter
+      select filter, subfilters, 0 as step, '{}'::text[] collate "C" as ids
+      from json_to_recordset(${JSON.stringify(filterGroups)}) as (filter tsquery, subfilters tsquery[])
       union all
-      select filter, step + 1,
-        case when step < cardinality(${scopes}) then ${scopedIds} else ${worldwideIds} end
-      from scans where cardinality(ids) < ${CANDIDATE_COUNT} and step <= cardinality(${scopes})
+      select next_scan.*,
+        case when next_scan.step <= cardinality(${scopes}) then ${scopedIds} else ${worldwideIds} end
+      from scans, lateral (
+        -- Below the row limit, the scope widens. At the limit, the subfilters start in that scope.
+        select filter, subfilters, step + 1 as step
+        where cardinality(ids) < ${CANDIDATE_COUNT} and step <= cardinality(${scopes})
+        union all
+        select unnest(subfilters), null, step where cardinality(ids) = ${CANDIDATE_COUNT}
+      ) next_scan
     )
     select result_type, label, secondary_label, lat, lng, importance, spellings, context, (
       select coalesce(json_agg(json_build_object(

@@ -6,7 +6,7 @@ import {
 } from '@pedalane/core';
 
 import type { Database } from '../database/connection';
-import { listExactFilters, listTypoFilters } from './index/filters';
+import { listExactFilters, listTypoFilters, type FilterGroup } from './index/filters';
 import { indexChangedPoints } from './index/pointIndex';
 import { parseQuery, type SearchQuery } from './parseQuery';
 import { findCandidates } from './queries';
@@ -28,7 +28,7 @@ export async function searchPlaces(
   if (query.words.length === 0 || characterCount < SEARCH_QUERY_LENGTH.min) return [];
 
   await indexChangedPoints(database);
-  const matches = await findMatches(database, query, listExactFilters(query), position);
+  const matches = await findMatches(database, query, listExactFilters(query, position), position);
   if (!matches.some((match) => isConclusive(match, position))) {
     matches.push(...(await findMatches(database, query, listTypoFilters(query), position)));
   }
@@ -38,10 +38,14 @@ export async function searchPlaces(
 async function findMatches(
   database: Database,
   query: SearchQuery,
-  filters: string[],
+  filterGroups: FilterGroup[],
   position?: Position,
 ): Promise<Match[]> {
-  const candidates = await findCandidates(database, { filters, numbers: query.numbers, position });
+  const candidates = await findCandidates(database, {
+    filterGroups,
+    numbers: query.numbers,
+    position,
+  });
   return candidates.flatMap((candidate) => matchCandidate(query, candidate));
 }
 

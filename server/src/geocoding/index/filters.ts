@@ -1,6 +1,6 @@
 import type { Position } from '@pedalane/core';
 
-import type { SearchQuery } from '../parseQuery';
+import type { QueryWord, SearchQuery } from '../parseQuery';
 import { parseNumbers } from '../text/houseNumbers';
 import { getLeadingStreetType, isNegligible } from '../text/wordClasses';
 import { isNumber } from '../text/words';
@@ -21,30 +21,44 @@ import {
 // A filter is the text of a tsquery. Each filter selects a bounded number of candidates, so a narrow
 // filter beside a wide one keeps its matches from being crowded out.
 
+export interface FilterGroup {
+  filter: string;
+  /** Each matches a subset of `filter`, so it runs only where `filter` reaches its row limit. */
+  subfilters?: string[];
+}
+
 /** Selects the places that have every word of `query`, and those whose whole name is in it. */
-export function listExactFilters(query: SearchQuery): string[] {
+export function listExactFilters(query: SearchQuery, position?: Position): FilterGroup[] {
   const nameFilter = requireInName(query);
+  const prominentFilter = requireAll([nameFilter, createImportanceTerm(PROMINENT_IMPORTANCE)]);
   const wholeNameFilter = requireAny([...query.phrases.values()].flatMap(listWholeNameTerms));
   const properWords = listProperWords(query);
   return [
-    nameFilter,
-    requireAll([nameFilter, createImportanceTerm(PROMINENT_IMPORTANCE)]),
-    wholeNameFilter,
-    ...narrowByHouseNumber([wholeNameFilter], query),
-    ...(properWords.length > 1 ? [requireInNameOrContext(properWords, listNameTerms)] : []),
-    ...listLiteralFilters(query),
+    {
+      filter: nameFilter,
+      // Without a position, the first scope already selects the prominent places.
+      subfilters: [...(position ? [prominentFilter] : []), ...listLiteralFilters(query)],
+    },
+    { filter: wholeNameFilter, subfilters: narrowByHouseNumber(wholeNameFilter, query) },
+    ...(properWords.length > 1
+      ? [{ filter: requireInNameOrContext(properWords, listNameTerms) }]
+      : []),
   ];
 }
 
 /** Selects the places that have every proper word of `query`, each with up to one typo. */
-export function listTypoFilters(query: SearchQuery): string[] {
+export function listTypoFilters(query: SearchQuery): FilterGroup[] {
   const words = listProperWords(query).filter((word) => !isNumber(word));
   if (words.length === 0) return [];
 
   const everyWordFilter = requireInNameOrContext(words, listNameAndTypoTerms);
   // The later words of an address may name a state or a country, which the index lacks.
   const firstWordFilter = requireInNameOrContext(words.slice(0, 1), listNameAndTypoTerms);
-  return [everyWordFilter, ...narrowByHouseNumber([everyWordFilter, firstWordFilter], query)];
+  const addressFilters = words.length > 1 ? narrowByHouseNumber(firstWordFilter, query) : [];
+  return [
+    { filter: everyWordFilter, subfilters: narrowByHouseNumber(everyWordFilter, query) },
+    ...addressFilters.map((filter) => ({ filter })),
+  ];
 }
 
 /** Returns ever wider squares around `position`, or ever lower importance when there is none. */
@@ -66,12 +80,15 @@ function listProperWords({ words }: SearchQuery): string[] {
   return words.filter((word) => word.wordClass === 'proper').map((word) => word.text);
 }
 
+function splitStreetType(words: QueryWord[]): { streetType?: string; nameWords: QueryWord[] } {
+  const streetType = words.length > 1 ? getLeadingStreetType(words[0]?.text ?? '') : undefined;
+  return { streetType, nameWords: words.slice(streetType ? 1 : 0) };
+}
+
 /** Each word is in the name or a house number. Riders add articles, so only a last one counts. */
 function requireInName({ words }: SearchQuery): string {
-  const streetType = words.length > 1 ? getLeadingStreetType(words[0]?.text ?? '') : undefined;
-  const requiredWords = words
-    .slice(streetType ? 1 : 0)
-    .filter(({ text, isLast }) => isLast || !isNegligible(text));
+  const { streetType, nameWords } = splitStreetType(words);
+  const requiredWords = nameWords.filter(({ text, isLast }) => isLast || !isNegligible(text));
   const canHaveHouseNumber = requiredWords.some(({ text }) => !isNumber(text));
   const wordFilters = requiredWords.map(({ text }) =>
     requireAny([
@@ -86,7 +103,9 @@ function requireInName({ words }: SearchQuery): string {
 /** The first letters of a further word narrow little, so here the articles count too. */
 function listLiteralFilters({ words }: SearchQuery): string[] {
   const isWordStart = words.slice(1).some(({ text, isLast }) => isLast && /^\D\D?$/.test(text));
-  return isWordStart ? [requireAll(words.map(({ text }) => createNameTerm(text)))] : [];
+  if (!isWordStart) return [];
+  const { streetType, nameWords } = splitStreetType(words);
+  return [requireAll(nameWords.map(({ text }) => createNameTerm(text, streetType)))];
 }
 
 /** Each word is in the name, in the context or a house number, and at least one is in the name. */
@@ -103,10 +122,9 @@ function listHouseNumberTerms(word: string): string[] {
   return parseNumbers([word]).map(createHouseNumberTerm);
 }
 
-function narrowByHouseNumber(filters: string[], { numbers }: SearchQuery): string[] {
+function narrowByHouseNumber(filter: string, { numbers }: SearchQuery): string[] {
   if (numbers.length === 0) return [];
-  const houseNumberFilter = requireAny(numbers.map(createHouseNumberTerm));
-  return [...new Set(filters)].map((filter) => requireAll([filter, houseNumberFilter]));
+  return [requireAll([filter, requireAny(numbers.map(createHouseNumberTerm))])];
 }
 
 function listNameTerms(word: string): string[] {
