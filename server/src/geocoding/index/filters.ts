@@ -100,10 +100,13 @@ function requireInName({ words }: SearchQuery): string {
   return requireAll(wordFilters);
 }
 
-/** The first letters of a further word narrow little, so here the articles count too. */
+/** A word's first letters narrow little, so here articles and numbers must be in the name too. */
 function listLiteralFilters({ words }: SearchQuery): string[] {
   const isWordStart = words.slice(1).some(({ text, isLast }) => isLast && /^\D\D?$/.test(text));
-  if (!isWordStart) return [];
+  const hasOptionalNameWord = words.some(
+    ({ text, isLast }) => !isLast && (isNegligible(text) || isNumber(text)),
+  );
+  if (!isWordStart || !hasOptionalNameWord) return [];
   const { streetType, nameWords } = splitStreetType(words);
   return [requireAll(nameWords.map(({ text }) => createNameTerm(text, streetType)))];
 }
