@@ -4,7 +4,7 @@ import { OperatorError } from '../commands/runCommand';
 import { createDirectory, syncDirectory } from './dataDirectory';
 import type { MergedExtract } from './types';
 
-/** The error also ends a running COPY, and PostgreSQL drops a connection that sends it over 10 kB. */
+/** Valhalla's log is long, and only its end names the error. */
 const MAX_ERROR_LENGTH = 2000;
 
 export interface GraphTask extends Omit<MergedExtract, 'signal'> {

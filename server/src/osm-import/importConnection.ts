@@ -1,13 +1,19 @@
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 
+import pLimit from 'p-limit';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
 import { connectPool, createQueryBuilder, type Database } from '../database/connection';
 import type { CopyRows } from './types';
 
-/** Each write to a COPY stream is one protocol message and one system call. */
-const COPY_BATCH_ROW_COUNT = 200;
+/** The rows of one COPY statement. Between two statements, other stages use the connection. */
+const COPY_BATCH_ROW_COUNT = 2000;
+const READ_AHEAD_BATCH_COUNT = 32;
+/** Rows that are already in memory would block the event loop, and with it the running COPY. */
+const ROWS_PER_EVENT_LOOP_TURN = 200;
 
 /** The connection check ends a long statement of a killed import, which frees its locks. */
 const SESSION_SETTINGS = `
@@ -15,6 +21,7 @@ const SESSION_SETTINGS = `
   set statement_timeout = 0;
   set idle_in_transaction_session_timeout = 0;
   set work_mem = '128MB';
+  set maintenance_work_mem = '256MB';
   set temp_buffers = '256MB';
   set gin_pending_list_limit = '64MB';
 `;
@@ -42,7 +49,7 @@ export async function withImportConnection<Result>(
   signal.addEventListener('abort', cancelStatement);
   try {
     await client.query(SESSION_SETTINGS);
-    return await operation(wrapClient(client));
+    return await operation(wrapClient(client, signal));
   } finally {
     signal.removeEventListener('abort', cancelStatement);
     client.release();
@@ -50,31 +57,51 @@ export async function withImportConnection<Result>(
   }
 }
 
-/** COPY must run inside Kysely's transaction, so Kysely gets a pool of this one client. */
-function wrapClient(client: pg.PoolClient): ImportConnection {
-  const pooledClient = { query: client.query.bind(client), release: () => {} };
+/**
+ * COPY must run inside Kysely's transaction, so Kysely gets a pool of this one client. Concurrent
+ * stages share it through a queue of statements.
+ */
+function wrapClient(client: pg.PoolClient, signal: AbortSignal): ImportConnection {
+  const enqueueStatement = pLimit(1);
+  const runQuery = (text: string, values?: unknown[]): Promise<pg.QueryResult> =>
+    enqueueStatement(() => client.query(text, values));
+  const pooledClient = { query: runQuery as pg.PoolClient['query'], release: () => {} };
   return {
     database: createQueryBuilder({
       connect: () => Promise.resolve(pooledClient),
       end: () => Promise.resolve(),
     }),
     copyRows: async (table, columns, rows) => {
-      const copy = client.query(copyFrom(`copy ${table} (${columns.join()}) from stdin csv`));
-      await pipeline(formatCsvBatches(rows), copy);
-      return copy.rowCount;
+      const statement = `copy ${table} (${columns.join()}) from stdin csv`;
+      let rowCount = 0;
+      // The stream reads ahead, so the next batches are formatted while PostgreSQL is busy.
+      for await (const csv of Readable.from(formatCsvBatches(rows), {
+        highWaterMark: READ_AHEAD_BATCH_COUNT,
+      })) {
+        signal.throwIfAborted();
+        rowCount += await enqueueStatement(copyCsv, client, statement, csv as Buffer);
+      }
+      return rowCount;
     },
   };
 }
 
+async function copyCsv(client: pg.PoolClient, statement: string, csv: Buffer): Promise<number> {
+  const copy = client.query(copyFrom(statement));
+  await pipeline([csv], copy);
+  return copy.rowCount;
+}
+
 async function* formatCsvBatches(
   rows: AsyncIterable<unknown[]> | unknown[][],
-): AsyncGenerator<string> {
-  const batch: string[] = [];
+): AsyncGenerator<Buffer> {
+  const lines: string[] = [];
   for await (const row of rows) {
-    batch.push(`${row.map(formatCsvField).join()}\n`);
-    if (batch.length === COPY_BATCH_ROW_COUNT) yield batch.splice(0).join('');
+    lines.push(`${row.map(formatCsvField).join()}\n`);
+    if (lines.length % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    if (lines.length === COPY_BATCH_ROW_COUNT) yield Buffer.from(lines.splice(0).join(''));
   }
-  yield batch.join('');
+  yield Buffer.from(lines.join(''));
 }
 
 /** COPY reads only an unquoted, empty field as NULL. */
@@ -82,5 +109,5 @@ function formatCsvField(value: unknown): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'number') return String(value);
   const text = typeof value === 'string' ? value : JSON.stringify(value);
-  return `"${text.replaceAll('"', '""')}"`;
+  return `"${text.includes('"') ? text.replaceAll('"', '""') : text}"`;
 }

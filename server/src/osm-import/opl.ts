@@ -26,8 +26,12 @@ export interface OplWay {
 
 /** Parses a line such as `w7 Thighway=path Nn1x8.69y49.41,n2xy`. */
 export function parseWay(line: string): OplWay {
+  return { ...parseWayHeader(line), nodes: parseWayNodes(line) };
+}
+
+export function parseWayHeader(line: string): Omit<OplWay, 'nodes'> {
   const [id = '', tags = ''] = line.split(' ', 2);
-  return { id: Number(id.slice(1)), tags: parseTags(tags), nodes: parseWayNodes(line) };
+  return { id: Number(id.slice(1)), tags: parseTags(tags) };
 }
 
 export function parseWayNodes(line: string): WayNode[] {

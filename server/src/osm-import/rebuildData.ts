@@ -8,6 +8,7 @@ import { loadLaneChains } from './lanes/loadLaneChains';
 import { loadLaneSegments } from './lanes/loadLaneSegments';
 import { mergeExtracts } from './mergeExtracts';
 import { loadPoints } from './points/loadPoints';
+import { runConcurrently } from './runConcurrently';
 import { runStage } from './runStage';
 import { loadSearchIndex } from './search-index/loadSearchIndex';
 import type { MergedExtract } from './types';
@@ -28,14 +29,10 @@ export async function rebuildData(
       : await runStage(session, 'Merging regions', () => mergeExtracts(session, extractPaths));
   if (extractPaths.length === 0) return runDatabaseStages(session, extract);
 
-  // The first failure stops the other task, and both end before the transaction does.
-  const failure = new AbortController();
-  const signal = AbortSignal.any([session.signal, failure.signal]);
-  const tasks = [runGraphStage, runDatabaseStages].map((runTask) =>
-    runTask({ ...session, signal }, { ...extract, signal }),
-  );
-  await Promise.all(tasks.map((task) => task.catch((error: unknown) => failure.abort(error))));
-  signal.throwIfAborted();
+  await runConcurrently(session.signal, [
+    (signal) => runGraphStage({ ...session, signal }, { ...extract, signal }),
+    (signal) => runDatabaseStages({ ...session, signal }, { ...extract, signal }),
+  ]);
   await session.database
     .insertInto('routingGraphs')
     .values({ version: session.importId })
@@ -70,9 +67,15 @@ async function runGraphStage(session: ImportSession, extract: MergedExtract): Pr
 
 async function runDatabaseStages(session: ImportSession, extract: MergedExtract): Promise<void> {
   const context = { extract, database: session.database, copyRows: session.copyRows };
-  await runStage(session, 'Lane segments', () => loadLaneSegments(context));
-  await runStage(session, 'Lane chains', () => loadLaneChains(context));
-  await runStage(session, 'Search index', () => loadSearchIndex(context));
+  await runStage(session, 'Search index', () =>
+    loadSearchIndex(context, [(signal) => runLaneStages(session, { ...extract, signal })]),
+  );
   // A point takes the name of the nearest street from the search index.
   await runStage(session, 'Points', () => loadPoints(context));
+}
+
+async function runLaneStages(session: ImportSession, extract: MergedExtract): Promise<void> {
+  const context = { extract, database: session.database, copyRows: session.copyRows };
+  await runStage(session, 'Lane segments', () => loadLaneSegments(context));
+  await runStage(session, 'Lane chains', () => loadLaneChains(context));
 }

@@ -1,12 +1,14 @@
 import type { LaneKind } from '@pedalane/core';
 
 import { classifyLane, isSignedRoute } from './lanes/laneRules';
-import { parseWay, type OplWay } from './opl';
+import { parseWayHeader, type OplWay } from './opl';
 import { OPL_FORMAT, streamOsmiumLines } from './osmium';
 import { selectByIds, selectByTags, streamMemberWayIds } from './selectObjects';
 import type { MergedExtract } from './types';
 
-export interface OsmWay extends OplWay {
+export interface OsmWay extends Omit<OplWay, 'nodes'> {
+  /** For `parseWayNodes`, which is too slow to call for the ways that a stage skips. */
+  line: string;
   laneKind?: LaneKind;
 }
 
@@ -26,8 +28,8 @@ export async function* streamWays(
     for await (const line of streamWayLines(waysPath, extract.signal)) {
       const isRouteMember = line === nextRouteLine;
       if (isRouteMember) nextRouteLine = (await routeLines.next()).value;
-      const { id, tags, nodes } = parseWay(line);
-      yield { id, tags, nodes, laneKind: classifyLane(tags, isRouteMember) };
+      const { id, tags } = parseWayHeader(line);
+      yield { id, tags, line, laneKind: classifyLane(tags, isRouteMember) };
     }
   } finally {
     await routeLines.return(undefined);

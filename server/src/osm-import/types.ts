@@ -14,7 +14,7 @@ export interface MergedExtract {
   signal: AbortSignal;
 }
 
-/** Streams `rows` into `table`, and returns their count. No other query can run meanwhile. */
+/** Streams `rows` into `table`, and returns their count. */
 export type CopyRows = (
   table: string,
   columns: string[],

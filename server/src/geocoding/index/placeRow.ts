@@ -60,21 +60,33 @@ export function createRowConverter(): (place: Place) => PlaceRow {
   );
   const formatContextTerms = memoize((word: string) => listContextWordTerms(word).join(' '));
 
-  return ({ alternativeNames, contextNames, numbers, ...place }) => {
-    const spellings = listSpellings([place.label, ...alternativeNames]);
+  return (place) => {
+    const { id, resultType, label, secondaryLabel, lat, lng, importance } = place;
+    const spellings = listSpellings([label, ...place.alternativeNames]);
     const wordLists = spellings.map((spelling) => spelling.split(' '));
-    const contextWords = listDistinctWords(contextNames.map(formatContext));
-    const thresholds = IMPORTANCE_THRESHOLDS.filter((threshold) => place.importance >= threshold);
+    const contextWords = listDistinctWords(place.contextNames.map(formatContext));
+    const thresholds = IMPORTANCE_THRESHOLDS.filter((threshold) => importance >= threshold);
     const terms = [
       ...listDistinctWords(spellings).map(formatNameTerms),
       ...wordLists.flatMap(listStreetTypeTerms),
       ...wordLists.flatMap(listWholeNameTerms),
       ...contextWords.map(formatContextTerms),
-      ...numbers.map(createHouseNumberTerm),
+      ...place.numbers.map(createHouseNumberTerm),
       ...CELL_SIZES_DEG.map((cellSizeDeg) => createCellTerm(place, cellSizeDeg)),
       ...thresholds.map(createImportanceTerm),
     ];
-    return { ...place, spellings, context: contextWords.join(' '), terms: terms.join(' ') };
+    return {
+      id,
+      resultType,
+      label,
+      secondaryLabel,
+      lat,
+      lng,
+      importance,
+      spellings,
+      context: contextWords.join(' '),
+      terms: terms.join(' '),
+    };
   };
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { formatLineString } from '../../lanes/formatLineString';
+import { parseWayNodes } from '../opl';
 import { replaceRows } from '../replaceRows';
 import { splitAtMissingNodes } from '../splitAtMissingNodes';
 import { streamWays } from '../streamWays';
@@ -27,9 +28,9 @@ export async function loadLaneSegments({
 }
 
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
-  for await (const { id, tags, nodes, laneKind } of streamWays(extract, ['w/highway'])) {
+  for await (const { id, tags, line, laneKind } of streamWays(extract, ['w/highway'])) {
     if (!laneKind) continue;
-    for (const [index, { coords }] of splitAtMissingNodes(nodes).entries()) {
+    for (const [index, { coords }] of splitAtMissingNodes(parseWayNodes(line)).entries()) {
       const segmentId = index === 0 ? `w${id}` : `w${id}.${index}`;
       yield [segmentId, laneKind, tags.name, formatLineString(coords)];
     }

@@ -1,5 +1,6 @@
 import type { Coordinate, LaneKind } from '@pedalane/core';
 
+import { parseWayNodes } from '../opl';
 import { splitAtMissingNodes } from '../splitAtMissingNodes';
 import { streamWays } from '../streamWays';
 import type { MergedExtract, OsmTags } from '../types';
@@ -17,8 +18,8 @@ export async function* streamGraphWays(
   extract: MergedExtract,
   tagFilters: string[],
 ): AsyncGenerator<GraphWay> {
-  for await (const { id, tags, nodes, laneKind } of streamWays(extract, tagFilters)) {
-    for (const { nodeIds, coords } of splitAtMissingNodes(nodes))
+  for await (const { id, tags, line, laneKind } of streamWays(extract, tagFilters)) {
+    for (const { nodeIds, coords } of splitAtMissingNodes(parseWayNodes(line)))
       yield { id, tags, nodeIds, coords, laneKind };
   }
 }

@@ -10,8 +10,8 @@ import type { ImportContext, MergedExtract } from '../types';
 /** A longer run between two numbered nodes is a mapping error. */
 const MAX_INTERPOLATED_SPAN = 500;
 
-/** Names the street of each house that has it only through an `associatedStreet` relation. */
-export async function applyStreetRelations(context: ImportContext): Promise<void> {
+/** Fills the temporary table `street_members`. */
+export async function stageStreetMembers(context: ImportContext): Promise<void> {
   const { extract, database, copyRows } = context;
   await sql`
     create temporary table street_members (
@@ -20,6 +20,10 @@ export async function applyStreetRelations(context: ImportContext): Promise<void
   `.execute(database);
   const columns = ['osm_id', 'street_osm_id', 'name', 'name_key'];
   await copyRows('street_members', columns, streamMemberRows(extract));
+}
+
+/** Names the street of each house that has it only through an `associatedStreet` relation. */
+export async function applyStreetRelations(database: Database): Promise<void> {
   await sql`
     analyze osm_elements (osm_id, kind, name_key, city_key), street_members;
 

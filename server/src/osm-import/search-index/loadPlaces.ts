@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import type { Position, ResultType } from '@pedalane/core';
 import { sql, type RawBuilder } from 'kysely';
 import snakeCase from 'lodash/snakeCase.js';
@@ -14,7 +12,7 @@ import { replaceRows } from '../replaceRows';
 import type { ImportContext } from '../types';
 import { MIN_STATION_IMPORTANCE, MINOR_STREET_IMPORTANCE } from './placeRules';
 
-const BATCH_ROW_COUNT = sql.lit(5000);
+const BATCH_ROW_COUNT = sql.lit(50_000);
 
 interface OsmPlace extends Position {
   id: string;
@@ -35,8 +33,8 @@ interface OsmPlace extends Position {
   numbers: number[] | null;
 }
 
-/** Makes the places that are not points match `located_elements`, and returns their count. */
-export async function loadPlaces({ database, copyRows }: ImportContext): Promise<number> {
+/** Makes the places that are not points match `located_elements`. */
+export async function loadPlaces({ database, copyRows }: ImportContext): Promise<void> {
   await sql`
     create temporary table staged_places (like search_places including defaults)
     with (toast_tuple_target = 8160) on commit drop;
@@ -53,15 +51,7 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
   `.execute(database);
 
   const valueColumns = PLACE_VALUE_FIELDS.map(snakeCase);
-  const convertToRow = createRowConverter();
-  let rowCount = 0;
-  for await (const places of fetchBatches(database)) {
-    const rows = Readable.from(places).map((place: OsmPlace) => {
-      const row = convertToRow(convertToPlace(place));
-      return [row.id, ...PLACE_VALUE_FIELDS.map((field) => row[field])];
-    });
-    rowCount += await copyRows('staged_places', ['id', ...valueColumns], rows);
-  }
+  await copyRows('staged_places', ['id', ...valueColumns], streamRows(database));
   await replaceRows(database, {
     table: 'osm_places',
     stagingTable: 'staged_places',
@@ -72,7 +62,6 @@ export async function loadPlaces({ database, copyRows }: ImportContext): Promise
     database,
   );
   await flushPendingTerms(database);
-  return rowCount;
 }
 
 /** Merges the ways and addresses of a street. Among streets of one name, a larger one ranks first. */
@@ -117,13 +106,16 @@ function selectDestinations(): RawBuilder<OsmPlace> {
   `;
 }
 
-async function* fetchBatches(database: Database): AsyncGenerator<OsmPlace[]> {
+async function* streamRows(database: Database): AsyncGenerator<unknown[]> {
+  const convertToRow = createRowConverter();
   for (;;) {
-    const { rows } = await sql<OsmPlace>`fetch ${BATCH_ROW_COUNT} from places_cursor`.execute(
-      database,
-    );
-    if (rows.length === 0) return;
-    yield rows;
+    const { rows: places } =
+      await sql<OsmPlace>`fetch ${BATCH_ROW_COUNT} from places_cursor`.execute(database);
+    if (places.length === 0) return;
+    for (const place of places) {
+      const row = convertToRow(convertToPlace(place));
+      yield [row.id, ...PLACE_VALUE_FIELDS.map((field) => row[field])];
+    }
   }
 }
 

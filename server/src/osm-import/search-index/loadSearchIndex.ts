@@ -2,28 +2,54 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { replaceRows } from '../replaceRows';
+import { runConcurrently, type Task } from '../runConcurrently';
 import type { ImportContext } from '../types';
-import { applyStreetRelations, interpolateAddresses } from './completeAddresses';
+import {
+  applyStreetRelations,
+  interpolateAddresses,
+  stageStreetMembers,
+} from './completeAddresses';
 import { loadPlaces } from './loadPlaces';
 import { locateElements } from './locateElements';
 import { stageElements } from './stageElements';
 
-/** Makes the search index match the extract, and returns the number of its places. */
-export async function loadSearchIndex(context: ImportContext): Promise<number> {
-  const { database } = context;
-  await stageElements(context);
-  await applyStreetRelations(context);
+/**
+ * Makes the search index match the extract, and returns the number of its places.
+ * `backgroundTasks` start when the work moves from Node to PostgreSQL.
+ */
+export async function loadSearchIndex(
+  context: ImportContext,
+  backgroundTasks: Task[] = [],
+): Promise<number> {
+  const { database, extract } = context;
+  await runConcurrently(extract.signal, [
+    () => stageElements(context),
+    () => stageStreetMembers(context),
+  ]);
+  await runConcurrently(extract.signal, [...backgroundTasks, () => loadSearchTables(context)]);
+  return countPlaces(database);
+}
+
+async function loadSearchTables(context: ImportContext): Promise<void> {
+  const { database, extract } = context;
+  await applyStreetRelations(database);
   await interpolateAddresses(database);
   await locateElements(database);
 
   await loadStreetSegments(database);
-  await loadAddresses(database);
-  const placeCount = await loadPlaces(context);
+  // Node converts the places while PostgreSQL writes the addresses.
+  await runConcurrently(extract.signal, [() => loadPlaces(context), () => loadAddresses(database)]);
   // The town of any point may have changed with the streets.
   await sql`insert into search_point_changes select id from points where name <> ''`.execute(
     database,
   );
-  return placeCount;
+}
+
+async function countPlaces(database: Database): Promise<number> {
+  const { rows } = await sql<{ count: string }>`select count(*) from staged_places`.execute(
+    database,
+  );
+  return Number(rows[0]?.count);
 }
 
 async function loadStreetSegments(database: Database): Promise<void> {

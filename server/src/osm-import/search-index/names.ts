@@ -8,11 +8,15 @@ const NAME_KEY_PATTERN =
   /^(?:(?:alt|short|official|loc|int)_name|brand|(?:alt_)?name:(\w+)(?:-\w+)?)$/;
 
 export function listAlternativeNames(tags: OsmTags, position: Position): string[] {
-  return Object.entries(tags).flatMap(([key, value]) => {
-    const [match, language] = NAME_KEY_PATTERN.exec(key) ?? [];
+  const names: string[] = [];
+  for (const [key, value] of Object.entries(tags)) {
+    const match = NAME_KEY_PATTERN.exec(key);
+    if (!match) continue;
+    const language = match[1];
     const isForeign = language && !listLanguages(getCountryCode(position)).includes(language);
-    return match && !isForeign ? value.split(';') : [];
-  });
+    if (!isForeign) names.push(...value.split(';'));
+  }
+  return names;
 }
 
 /** Where streets have no names, as in Japan and in small villages, houses are numbered by area. */

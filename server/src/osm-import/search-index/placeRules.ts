@@ -70,7 +70,7 @@ export interface PlaceClass {
 /** Returns how search lists a named object, or undefined when it does not. */
 export function classifyPlace(tags: OsmTags): PlaceClass | undefined {
   if (isExcluded(tags)) return undefined;
-  const rule = RULES.find(([key, value]) => value.test(tags[key] ?? ''));
+  const rule = RULES.find(([key, value]) => tags[key] && value.test(tags[key]));
   if (!rule) return undefined;
 
   const [key, , resultType, importance] = rule;

@@ -81,12 +81,17 @@ export async function stageElements({ extract, database, copyRows }: ImportConte
 async function* streamRows(extract: MergedExtract): AsyncGenerator<unknown[]> {
   // Every house repeats the names of its street and its city.
   const getNameKey = memoize(createNameKey);
+  // With this many distinct keys, a Map is faster than lodash's default cache.
+  getNameKey.cache = new Map();
   for await (const feature of streamFeatures(extract, TAG_FILTERS)) {
     const city = getCityName(feature.tags);
     const cityValues = [feature.tags['addr:postcode'], city, city && getNameKey(city)];
-    const elements = [listPlaces, listAddresses, listBoundaries, listInterpolations].flatMap(
-      (listElements) => listElements(feature),
-    );
+    const elements = [
+      ...listPlaces(feature),
+      ...listAddresses(feature),
+      ...listBoundaries(feature),
+      ...listInterpolations(feature),
+    ];
     for (const element of elements) {
       const nameKey = element.name && getNameKey(element.name);
       yield [
