@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/AppThemeContext';
@@ -35,6 +36,7 @@ export function ConfirmSheet({
   onCancel,
   children,
 }: ConfirmSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const onDismiss = isLoading ? undefined : onCancel;
 
@@ -70,7 +72,7 @@ export function ConfirmSheet({
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Pressable accessible={false} onPress={onDismiss} style={styles.scrim} />
-        <Sheet footer={buttons} onDismiss={onDismiss}>
+        <Sheet topClearance={insets.top + spacing.lg} footer={buttons} onDismiss={onDismiss}>
           <View style={styles.content}>
             <AppText role="heading" variant="title">
               {title}
