@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { CategoryDisc } from '@/components/ui/IconDisc';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/layout';
 import { formatDistanceLabel } from '@/lib/format/distance';
@@ -12,7 +11,8 @@ import { formatPointName } from '@/lib/format/point';
 import { useDistanceUnits } from '@/lib/hooks/useDistanceUnits';
 import { t } from '@/lib/i18n';
 
-const DISC_SIZE = 48;
+import { PointTitle } from './PointTitle';
+
 const FACT_ICON_SIZE = 18;
 
 const factIcons = {
@@ -33,20 +33,12 @@ export function PointHeading({ point, riderPosition }: PointHeadingProps): React
     riderPosition && formatDistanceLabel(computeDistanceM(riderPosition, point), units);
 
   return (
-    <View style={styles.heading}>
-      <CategoryDisc category={point.category} size={DISC_SIZE} />
-      <View style={styles.flexible}>
-        <AppText role="heading" variant="title">
-          {formatPointName(point)}
-        </AppText>
-        <View style={styles.subtitle}>
-          <AppText variant="secondary" color="secondaryText">
-            {distance ? t('map.sheet.distance', { categoryName, distance }) : categoryName}
-          </AppText>
-          {point.verified && <StatusLabel icon="check-decagram" label={t('map.sheet.verified')} />}
-        </View>
-      </View>
-    </View>
+    <PointTitle point={point}>
+      <AppText variant="secondary" color="secondaryText">
+        {distance ? t('map.sheet.distance', { categoryName, distance }) : categoryName}
+      </AppText>
+      {point.verified && <StatusLabel icon="check-decagram" label={t('map.sheet.verified')} />}
+    </PointTitle>
   );
 }
 
@@ -78,8 +70,6 @@ function FactRow({ field, text }: { field: keyof typeof factIcons; text: string 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.smd },
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   facts: { gap: spacing.sm, paddingVertical: spacing.xs },
   fact: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
